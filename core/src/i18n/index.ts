@@ -1,0 +1,3 @@
+export * from './formatter';
+export * from './languages';
+export * from './localizer';

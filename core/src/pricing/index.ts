@@ -1,0 +1,3 @@
+export * from './calculatePrice';
+export * from './findCheapestNetwork';
+export * from './resolveStops';
