@@ -4,5 +4,6 @@ export * from './esim';
 export * from './i18n';
 export * from './limits';
 export * from './pricing';
+export * from './receipt';
 export * from './schemas';
 export * from './units';

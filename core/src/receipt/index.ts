@@ -1,0 +1,2 @@
+export * from './describePurchase';
+export * from './priceRows';
