@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { G, Path, Text } from 'react-native-svg';
+
+import { fontFamilies, useColors } from '../../theme';
+import { LOGO_MARK } from './logoMark';
+
+/** One drawing, so that right-to-left layouts and large text leave it unchanged. */
+export default function Logo(): ReactElement {
+  const { onHeader } = useColors();
+  return (
+    <View accessible role="img" aria-label="Farhop">
+      <Svg width={110} height={32}>
+        <G transform="translate(0 8)" stroke={onHeader} strokeLinecap="round" fill="none">
+          <Path d={LOGO_MARK.arcPath} strokeWidth={LOGO_MARK.arcWidth} />
+          <Path d={LOGO_MARK.dotsPath} strokeWidth={LOGO_MARK.dotDiameter} />
+        </G>
+        <Text x={37} y={24} fill={onHeader} fontFamily={fontFamilies.bold} fontSize={24}>
+          farhop
+        </Text>
+      </Svg>
+    </View>
+  );
+}

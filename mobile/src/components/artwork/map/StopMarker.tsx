@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { Circle, G, Text } from 'react-native-svg';
+
+import { fontFamilies, typography, useColors } from '../../../theme';
+import { type Marker, MARKER_RADIUS } from './layOutMap';
+
+type Props = { marker: Marker; isCurrent: boolean };
+
+const HALO_RADIUS = MARKER_RADIUS + 7;
+const BASELINE_OFFSET = 4.3;
+
+export default function StopMarker({
+  marker: { x, y, stopNumber },
+  isCurrent,
+}: Props): ReactElement {
+  const colors = useColors();
+  return (
+    <G>
+      {isCurrent && <Circle cx={x} cy={y} r={HALO_RADIUS} fill={colors.headerTrack} />}
+      <Circle cx={x} cy={y} r={MARKER_RADIUS} fill={colors.onHeader} />
+      <Text
+        x={x}
+        y={y + BASELINE_OFFSET}
+        textAnchor="middle"
+        fill={colors.headerAccent}
+        fontFamily={fontFamilies.bold}
+        fontSize={typography.chip.fontSize}
+      >
+        {stopNumber}
+      </Text>
+    </G>
+  );
+}

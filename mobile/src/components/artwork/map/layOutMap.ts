@@ -1,0 +1,57 @@
+import { type Arcs, buildArcs } from './buildArcs';
+import { buildLandPath } from './buildLandPath';
+import type { Point } from './projection';
+import { separateMarkers } from './separateMarkers';
+import { frameRoute, frameWorld, projectToScreen, type Size, unwrapPositions } from './viewport';
+import { findCountryPosition } from './worldData';
+
+export type Marker = Point & { countryCode: string; stopNumber: number };
+export type MapLayout = { landPath: string; dotSpacing: number; arcs: Arcs; markers: Marker[] };
+
+export const MARKER_RADIUS = 11;
+const MIN_MARKER_DISTANCE = 2 * MARKER_RADIUS + 8;
+const MARKER_MARGIN = MARKER_RADIUS + 10;
+const SIDE_MARGIN = 44;
+const SHEET_OVERLAP = 24;
+const WORLD_DOT_SPACING = 3;
+const ROUTE_DOT_SPACING = 5;
+
+function locateStops(countryCodes: string[]): Marker[] {
+  return countryCodes.flatMap((countryCode, stopIndex) => {
+    const position = findCountryPosition(countryCode);
+    return position === null ? [] : [{ ...position, countryCode, stopNumber: stopIndex + 1 }];
+  });
+}
+
+/** Shows the world if there is no stop, or no room for one below `topInset`. */
+export function layOutMap(countryCodes: string[], size: Size, topInset: number): MapLayout {
+  const stops = unwrapPositions(locateStops(countryCodes));
+  const stopArea = {
+    minX: SIDE_MARGIN,
+    maxX: size.width - SIDE_MARGIN,
+    minY: topInset + MARKER_MARGIN,
+    maxY: size.height - SHEET_OVERLAP - MARKER_MARGIN,
+  };
+
+  if (stops.length === 0 || stopArea.maxY <= stopArea.minY || stopArea.maxX <= stopArea.minX) {
+    return {
+      landPath: buildLandPath(frameWorld(size, topInset), size, WORLD_DOT_SPACING),
+      dotSpacing: WORLD_DOT_SPACING,
+      arcs: buildArcs([], topInset),
+      markers: [],
+    };
+  }
+
+  const viewport = frameRoute(stops, size, stopArea);
+  const markers = separateMarkers(
+    stops.map((stop) => ({ ...stop, ...projectToScreen(stop, viewport) })),
+    MIN_MARKER_DISTANCE,
+    stopArea,
+  );
+  return {
+    landPath: buildLandPath(viewport, size, ROUTE_DOT_SPACING),
+    dotSpacing: ROUTE_DOT_SPACING,
+    arcs: buildArcs(markers, topInset + 2),
+    markers,
+  };
+}
