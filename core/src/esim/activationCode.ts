@@ -29,5 +29,7 @@ export function parseActivationCode(qrPayload: string): ActivationCode {
 
 /** The universal link that opens the operating system's eSIM installer. */
 export function buildInstallUrl(platform: 'ios' | 'android', qrPayload: string): string {
-  return `https://${INSTALL_HOSTS[platform]}/esim_qrcode_provisioning?carddata=${qrPayload}`;
+  // The published examples leave `:` and `$` unescaped.
+  const cardData = qrPayload.trim().replace(/[^:$]+/g, encodeURIComponent);
+  return `https://${INSTALL_HOSTS[platform]}/esim_qrcode_provisioning?carddata=${cardData}`;
 }

@@ -8,6 +8,7 @@ import type { Price } from '../schemas/quote';
 import type { Stop } from '../schemas/route';
 import { DAY_MS, MB_PER_GB } from '../units';
 import { calculateRemainingDays, calculateRemainingMb, getEsimStatus } from './status';
+import { rearmThresholds } from './thresholds';
 
 export type TopUpAdditions = { addGb: number; addDays: number; addStops: Stop[] };
 
@@ -71,7 +72,7 @@ export function applyTopUp(
   { addGb, addDays, addStops }: TopUpAdditions,
   now: number,
 ): Esim {
-  return {
+  const toppedUpEsim = {
     ...esim,
     stops: [...esim.stops, ...addStops],
     totalMb: esim.totalMb + addGb * MB_PER_GB,
@@ -80,4 +81,5 @@ export function applyTopUp(
     planRevision: esim.planRevision + 1,
     pendingTopUpId: null,
   };
+  return rearmThresholds(toppedUpEsim, now);
 }
