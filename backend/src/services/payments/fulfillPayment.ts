@@ -1,0 +1,111 @@
+import {
+  applyTopUp,
+  createEsim,
+  type Esim,
+  findTopUpErrorCode,
+  FULFILLMENT_TIMEOUT_MS,
+  MB_PER_GB,
+} from '@farhop/core';
+
+import type { StoredOrder, StoredPurchase, StoredTopUp } from '../../db/purchaseCollections';
+import type { Dependencies } from '../../dependencies';
+import { readEsim } from '../esims/readEsim';
+import { writeEsim } from '../esims/writeEsim';
+import { recordFailure } from './recordFailure';
+import { settleRefund } from './settleRefund';
+import { prepareRefund, refundInStates } from './startRefund';
+import { updatePayment } from './updatePayment';
+
+/** `pending`: the carrier is still working. `failed`: the call failed, and the job retries it. */
+export type FulfillmentResult = 'finished' | 'pending' | 'failed';
+
+/**
+ * One attempt to deliver a `paid` purchase, or its refund once the timeout has passed.
+ * `purchase` can be stale: the carrier's calls are idempotent, and the commit rereads the state.
+ */
+export async function fulfillPayment(
+  dependencies: Dependencies,
+  purchase: StoredPurchase,
+): Promise<FulfillmentResult> {
+  const { state, paidAt } = purchase.payment;
+  if (state !== 'paid' || paidAt === null) return 'finished';
+  if (dependencies.getNow() >= paidAt + FULFILLMENT_TIMEOUT_MS) {
+    return refundUndelivered(dependencies, purchase);
+  }
+
+  try {
+    return purchase.kind === 'order'
+      ? await fulfillOrder(dependencies, purchase)
+      : await fulfillTopUp(dependencies, purchase, paidAt);
+  } catch (error) {
+    await recordFailure(dependencies, purchase, error);
+    return 'failed';
+  }
+}
+
+async function refundUndelivered(
+  dependencies: Dependencies,
+  purchase: StoredPurchase,
+): Promise<FulfillmentResult> {
+  await refundInStates(dependencies, purchase, ['paid'], 'fulfillmentTimeout');
+  return 'finished';
+}
+
+async function fulfillOrder(
+  dependencies: Dependencies,
+  order: StoredOrder,
+): Promise<FulfillmentResult> {
+  const { esimProvider, settings, getNow } = dependencies;
+  const { stops, dataGb, days } = order.payment.quote;
+  const plan = { stops, totalMb: dataGb * MB_PER_GB, days };
+  const result = await esimProvider.create(order.esimId, plan);
+  if (result.status === 'pending') return 'pending';
+
+  const { cancellationPeriodDays } = settings;
+  await updatePayment(dependencies, order, ({ payment }, transaction) => {
+    if (payment.state !== 'paid') return null;
+    const { profile } = result;
+    const esim = createEsim({ order, profile, cancellationPeriodDays, now: getNow() });
+    writeEsim(dependencies, transaction, esim);
+    return { state: 'fulfilled' };
+  });
+  return 'finished';
+}
+
+/**
+ * Null if the eSIM was cancelled or expired after the capture started. The time is `paidAt`, so
+ * that every attempt sends the carrier the same expiry.
+ */
+function calculateUpdatedEsim(esim: Esim, topUp: StoredTopUp, paidAt: number): Esim | null {
+  const { quote } = topUp.payment;
+  const isApplicable = esim.pendingTopUpId === topUp.id && !findTopUpErrorCode(esim, quote, paidAt);
+  return isApplicable ? applyTopUp(esim, quote, paidAt) : null;
+}
+
+async function fulfillTopUp(
+  dependencies: Dependencies,
+  topUp: StoredTopUp,
+  paidAt: number,
+): Promise<FulfillmentResult> {
+  const { id, esimId } = topUp;
+  const target = calculateUpdatedEsim(await readEsim(dependencies, esimId), topUp, paidAt);
+  if (!target) return refundUndelivered(dependencies, topUp);
+
+  const { stops, totalMb, days, expiresAt } = target;
+  const totals = { stops, totalMb, days, expiresAt };
+  const { status } = await dependencies.esimProvider.topUp(esimId, id, totals);
+  if (status === 'pending') return 'pending';
+
+  const updatedTopUp = await updatePayment(dependencies, topUp, async (purchase, transaction) => {
+    if (purchase.payment.state !== 'paid') return null;
+    const esim = await readEsim(dependencies, esimId, transaction);
+    const updatedEsim = calculateUpdatedEsim(esim, topUp, paidAt);
+    if (!updatedEsim) {
+      return prepareRefund(dependencies, transaction, purchase, 'fulfillmentTimeout');
+    }
+    writeEsim(dependencies, transaction, updatedEsim);
+    return { state: 'fulfilled' };
+  });
+  await settleRefund(dependencies, updatedTopUp);
+  return 'finished';
+}
