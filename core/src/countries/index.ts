@@ -1,1 +1,6 @@
-export * from './countryNames';
+export { COUNTRY_CODES, getCountryName } from './countryNames';
+export { findCountryCode } from './findCountryCode';
+export * from './interpretSearch';
+export { normalizeSearchText } from './normalizeSearchText';
+export * from './parseTrip';
+export * from './searchCountries';
