@@ -1,3 +1,4 @@
 export * from './calculatePrice';
+export * from './explainPrice';
 export * from './findCheapestNetwork';
 export * from './resolveStops';
