@@ -1,0 +1,4 @@
+export * from './estimateData';
+export * from './forecastUsage';
+export * from './listUsageDays';
+export * from './suggestEmailCorrection';
