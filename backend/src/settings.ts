@@ -15,6 +15,8 @@ export type Settings = {
     applePaySdkUrl: string;
     googlePaySdkUrl: string;
     isLive: boolean;
+    /** Contents of PayPal's domain association file. Null if Apple Pay is not set up. */
+    applePayDomainAssociation: string | null;
   };
   /** Contents of the association files under `/.well-known/`. */
   appAssociation: {

@@ -1,17 +1,9 @@
 import { DAY_MS } from '@farhop/core';
-import { type DocumentReference, type SetOptions, Timestamp } from 'firebase-admin/firestore';
+import { Timestamp } from 'firebase-admin/firestore';
 
-import type { EmailRequest, OutboxEmail } from '../../db/emailCollections';
+import type { EmailRequest } from '../../db/emailCollections';
+import type { Writer } from '../../db/writer';
 import type { Dependencies } from '../../dependencies';
-
-/** A Transaction or a WriteBatch. */
-type OutboxWriter = {
-  set: (
-    reference: DocumentReference<OutboxEmail, OutboxEmail>,
-    email: Partial<OutboxEmail>,
-    options: SetOptions,
-  ) => unknown;
-};
 
 const OUTBOX_RETENTION_MS = 30 * DAY_MS;
 
@@ -21,7 +13,7 @@ const OUTBOX_RETENTION_MS = 30 * DAY_MS;
  */
 export function enqueueEmail(
   { db, getNow }: Dependencies,
-  writer: OutboxWriter,
+  writer: Writer,
   request: EmailRequest,
 ): void {
   const now = getNow();

@@ -1,0 +1,19 @@
+/** @jsxImportSource preact */
+import type { EmailMessage } from '../integrations/smtp/mailer';
+import { renderDocument } from '../pages/renderDocument';
+import { renderQrCode } from '../pages/renderQrCode';
+import EmailDocument from './EmailDocument';
+import { type EmailProps, QR_CODE_CONTENT_ID } from './emailProps';
+import { renderEmailText } from './renderEmailText';
+
+export async function renderEmail(email: EmailProps): Promise<Omit<EmailMessage, 'to'>> {
+  const { subject, installation } = email;
+  return {
+    subject,
+    text: renderEmailText(email),
+    html: renderDocument(<EmailDocument {...email} />),
+    inlineImages: installation
+      ? [{ contentId: QR_CODE_CONTENT_ID, content: await renderQrCode(installation.qrPayload) }]
+      : [],
+  };
+}

@@ -1,0 +1,16 @@
+import type { Page } from '@playwright/test';
+
+import { TEST_CARDS } from '../../../dev/backend/paypal/testCards';
+
+/** Fills and submits the card form. `page` must show the checkout page. */
+export async function payWithCard(page: Page, card: { number: string } = TEST_CARDS.success) {
+  await page.getByRole('textbox', { name: 'Card number' }).fill(card.number);
+  await page.getByRole('textbox', { name: 'Expiry date' }).fill('12/40');
+  await page.getByRole('textbox', { name: 'Security code' }).fill('123');
+  await page.locator('#card-submit').click();
+}
+
+/** Answers a stand-in's dialog: "3-D Secure", "PayPal", "Apple Pay" or "Google Pay". */
+export async function answerDialog(page: Page, title: string, answer: 'Approve' | 'Cancel') {
+  await page.getByRole('dialog', { name: title }).getByRole('button', { name: answer }).click();
+}
