@@ -1,0 +1,71 @@
+import { unzipSync } from 'fflate';
+import readXlsxFile, { type Sheet } from 'read-excel-file/node';
+
+import type { Cell } from './cell';
+import { findHeader, listMissingFields } from './findHeader';
+import { createFileError } from './priceFileError';
+
+const MAX_UNPACKED_MB = 20;
+
+/** Reads the sizes from the archive's directory and unpacks nothing. */
+function measureUnpackedBytes(bytes: Buffer): number {
+  let byteCount = 0;
+  unzipSync(bytes, {
+    filter: ({ originalSize }) => {
+      byteCount += originalSize;
+      return false;
+    },
+  });
+  return byteCount;
+}
+
+async function readSheets(bytes: Buffer): Promise<Sheet[] | 'tooLarge' | 'unreadable'> {
+  try {
+    if (measureUnpackedBytes(bytes) > MAX_UNPACKED_MB * 1e6) return 'tooLarge';
+    return await readXlsxFile(bytes);
+  } catch {
+    return 'unreadable';
+  }
+}
+
+function formatSheetNames(sheets: Sheet[]): string {
+  return sheets.map(({ sheet }) => JSON.stringify(sheet)).join(', ');
+}
+
+function selectSheet(sheets: Sheet[], sheetName: string | undefined): Sheet | undefined {
+  if (sheetName !== undefined) return sheets.find(({ sheet }) => sheet === sheetName);
+
+  const missingCounts = sheets.map(({ data }) => listMissingFields(findHeader(data)).length);
+  const priceSheets = sheets.filter((_sheet, index) => missingCounts[index] === 0);
+  if (priceSheets.length > 1) {
+    throw createFileError(
+      `the sheets ${formatSheetNames(priceSheets)} each have a price list: choose one with --sheet`,
+    );
+  }
+  return sheets[missingCounts.indexOf(Math.min(...missingCounts))];
+}
+
+export async function readWorkbook(
+  bytes: Buffer,
+  sheetName: string | undefined,
+): Promise<{ rows: Cell[][]; notes: string[] }> {
+  const sheets = await readSheets(bytes);
+  if (sheets === 'tooLarge') {
+    throw createFileError(
+      `the workbook unpacks to over ${MAX_UNPACKED_MB} MB: save the price sheet on its own`,
+    );
+  }
+  if (sheets === 'unreadable') {
+    throw createFileError('the file is not a readable workbook: save it as .xlsx or "CSV UTF-8"');
+  }
+
+  const selectedSheet = selectSheet(sheets, sheetName);
+  if (!selectedSheet) {
+    throw createFileError(`no such sheet: the workbook has ${formatSheetNames(sheets)}`);
+  }
+  const otherSheets = sheets.filter((sheet) => sheet !== selectedSheet);
+  return {
+    rows: selectedSheet.data,
+    notes: otherSheets.length > 0 ? [`Ignored sheets: ${formatSheetNames(otherSheets)}.`] : [],
+  };
+}
