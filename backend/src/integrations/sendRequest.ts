@@ -1,6 +1,10 @@
+import { SECOND_MS } from '@farhop/core';
 import * as v from 'valibot';
 
 import { IntegrationError } from './integrationError';
+import { parseServiceData } from './parseJson';
+
+export const DEFAULT_TIMEOUT_MS = 10 * SECOND_MS;
 
 export type HttpResponse = { status: number; headers: Headers; bodyText: string };
 
@@ -26,16 +30,28 @@ export function parseResponseBody<Output>(
   schema: v.GenericSchema<unknown, Output>,
   response: HttpResponse,
 ): Output {
-  const result = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), response.bodyText);
-  if (result.success) return result.output;
+  const jsonSchema = v.pipe(v.string(), v.parseJson(), schema);
+  return parseServiceData(jsonSchema, response.bodyText, `Response with status ${response.status}`);
+}
 
-  // Valibot's own message quotes the received value, which can be a secret.
-  const fieldPath = v.getDotPath(result.issues[0]) ?? 'body';
-  throw new IntegrationError(
-    `Response with status ${response.status} has an invalid ${fieldPath}`,
-    {
-      code: 'invalidResponse',
-      isRetryable: true,
-    },
-  );
+export function isSuccessResponse({ status }: HttpResponse): boolean {
+  return status >= 200 && status < 300;
+}
+
+/** `serviceError` is what the response body reports; the HTTP status fills in the rest. */
+export function createResponseError(
+  operation: string,
+  { status, headers }: HttpResponse,
+  serviceError: { code?: string; isRetryable?: boolean } = {},
+): IntegrationError {
+  const {
+    code = `http${status}`,
+    isRetryable = status === 408 || status === 429 || status >= 500,
+  } = serviceError;
+  const retryAfterSeconds = Number(headers.get('retry-after'));
+  return new IntegrationError(`${operation} failed with status ${status}: ${code}`, {
+    code,
+    isRetryable,
+    retryAfterMs: retryAfterSeconds > 0 ? retryAfterSeconds * SECOND_MS : null,
+  });
 }

@@ -37,9 +37,10 @@ export type CreatePayPalOrderRequest = Money & {
 export type CaptureOutcome =
   /** PayPal created a capture, whose status can still be PENDING, DECLINED or FAILED. */
   | { type: 'capture'; capture: PayPalCapture }
-  | { type: 'declined' }
+  /** No money moved. `issue` is PayPal's error code, for the logs. */
+  | { type: 'declined'; issue: string }
   | { type: 'approvalRequired' }
-  /** A timeout, 409, 5xx or "already captured": `getOrder` tells the outcome. */
+  /** A timeout, 404, 409, 5xx or "already captured": `getOrder` tells the outcome. */
   | { type: 'unknown' };
 
 export type RefundOutcome = { type: 'refund'; refund: PayPalRefund } | { type: 'alreadyRefunded' };
@@ -67,10 +68,10 @@ export type PayPalClient = {
   getOrder: (payPalOrderId: string) => Promise<PayPalOrder | null>;
   captureOrder: (payPalOrderId: string, requestId: string) => Promise<CaptureOutcome>;
   getCapture: (captureId: string) => Promise<PayPalCapture>;
-  /** Refunds whatever remains of the capture. */
+  /** Refunds whatever remains of the capture. After a FAILED refund, pass a new `requestId`. */
   refundCapture: (captureId: string, requestId: string) => Promise<RefundOutcome>;
   getRefund: (refundId: string) => Promise<PayPalRefund>;
-  /** Null unless PayPal confirms the signature over `rawBody`. */
+  /** Null unless PayPal confirms the signature over `rawBody`. Throws if PayPal is unavailable. */
   verifyWebhook: (headers: IncomingHttpHeaders, rawBody: string) => Promise<PayPalEvent | null>;
   /** The PAYMENT.CAPTURE.COMPLETED event of a capture, from PayPal's event list. */
   findCaptureCompletedEvent: (captureId: string) => Promise<PayPalEvent | null>;
