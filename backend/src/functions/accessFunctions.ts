@@ -1,0 +1,41 @@
+import { apiSchemas, HOUR_MS } from '@farhop/core';
+
+import { createCompanionLink } from '../services/access/createCompanionLink';
+import { redeemToken } from '../services/access/redeemToken';
+import { requestOrderLinks } from '../services/access/requestOrderLinks';
+import { signOutOtherPhones } from '../services/access/signOutOtherPhones';
+import { defineCallable } from './defineCallable';
+import type { FunctionContext } from './functionContext';
+import type { RateLimit } from './rateLimiter';
+
+/** Each of these calls stores a token or sends an e-mail. */
+const LINK_RATE_LIMIT: RateLimit = { maxRequestCount: 30, windowMs: HOUR_MS };
+
+export function createAccessFunctions(context: FunctionContext) {
+  return {
+    redeemToken: defineCallable(context, apiSchemas.redeemToken, (dependencies, input, caller) =>
+      redeemToken(dependencies, caller, input),
+    ),
+    createCompanionLink: defineCallable(
+      context,
+      { ...apiSchemas.createCompanionLink, rateLimit: LINK_RATE_LIMIT },
+      (dependencies, input, caller) => createCompanionLink(dependencies, caller, input),
+    ),
+    signOutOtherPhones: defineCallable(
+      context,
+      { ...apiSchemas.signOutOtherPhones, rateLimit: LINK_RATE_LIMIT },
+      async (dependencies, input, caller) => {
+        await signOutOtherPhones(dependencies, caller, input);
+        return {};
+      },
+    ),
+    requestOrderLinks: defineCallable(
+      context,
+      { ...apiSchemas.requestOrderLinks, rateLimit: LINK_RATE_LIMIT },
+      async (dependencies, input) => {
+        await requestOrderLinks(dependencies, input);
+        return {};
+      },
+    ),
+  };
+}
