@@ -16,6 +16,7 @@ export default defineConfig({
         test: {
           name: 'integration',
           include: ['test/{rules,integration}/**/*.test.ts'],
+          globalSetup: 'test/support/globalSetup.ts',
           testTimeout: 60_000,
           hookTimeout: 120_000,
         },

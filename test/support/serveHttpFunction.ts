@@ -1,0 +1,34 @@
+import { once } from 'node:events';
+import type { IncomingMessage } from 'node:http';
+
+import express, { type RequestHandler } from 'express';
+import type { HttpsFunction } from 'firebase-functions/https';
+
+function saveRawBody(request: IncomingMessage, _response: unknown, rawBody: Buffer) {
+  Object.assign(request, { rawBody });
+}
+
+/** Serves an HTTP or callable function on a free port, parsing bodies as the platform does. */
+export async function serveHttpFunction(httpFunction: HttpsFunction) {
+  const parserOptions = { limit: '32mb', verify: saveRawBody };
+  const handleRequest: RequestHandler = (request, response) =>
+    httpFunction(Object.assign(request, { rawBody: Reflect.get(request, 'rawBody') }), response);
+  const server = express()
+    .enable('trust proxy')
+    .use(express.json(parserOptions))
+    .use(express.urlencoded(parserOptions))
+    .use(express.raw({ ...parserOptions, type: '*/*' }))
+    .use(handleRequest)
+    .listen(0, '127.0.0.1');
+  await once(server, 'listening');
+
+  const address = server.address();
+  if (address === null || typeof address === 'string') throw new Error('The server has no port');
+  return {
+    url: `http://127.0.0.1:${address.port}`,
+    close: async () => {
+      server.close().closeAllConnections();
+      await once(server, 'close');
+    },
+  };
+}

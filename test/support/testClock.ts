@@ -1,0 +1,15 @@
+export const TEST_START_TIME = Date.UTC(2027, 4, 3, 12);
+
+/** Stands still until a test moves it. */
+export function createTestClock() {
+  let now = TEST_START_TIME;
+  return {
+    getNow: () => now,
+    advance: (durationMs: number) => {
+      now += durationMs;
+    },
+    set: (time: number) => {
+      now = time;
+    },
+  };
+}
