@@ -8,7 +8,8 @@ import InstallationCard from './InstallationCard';
 import ReceiptCard from './ReceiptCard';
 
 export default function EmailDocument(email: EmailProps): JSX.Element {
-  const { localizer, subject, paragraphs, orderLink, installation, receipt, seller } = email;
+  const { localizer, title, routeTitle, paragraphs, orderLink, installation, receipt, seller } =
+    email;
   const { t, i18n, locale } = localizer;
   return (
     <html lang={locale.language} dir={i18n.dir()}>
@@ -16,7 +17,7 @@ export default function EmailDocument(email: EmailProps): JSX.Element {
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <meta name="color-scheme" content="light dark" />
-        <title>{subject}</title>
+        <title>{title}</title>
         <style>{DARK_STYLE_SHEET}</style>
       </head>
       <body style={styles.body}>
@@ -24,7 +25,8 @@ export default function EmailDocument(email: EmailProps): JSX.Element {
         <div class="frame" lang={locale.language} dir={i18n.dir()} style={styles.frame}>
           <div style={styles.header}>
             <p style={styles.brand}>{t('common.appName')}</p>
-            <h1 style={styles.heading}>{subject}</h1>
+            <h1 style={styles.heading}>{title}</h1>
+            {routeTitle !== null && <p style={styles.route}>{routeTitle}</p>}
           </div>
           <div style={styles.content}>
             {paragraphs.map((paragraph) => (

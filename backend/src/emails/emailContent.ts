@@ -15,7 +15,9 @@ export type Installation = { qrPayload: string; codes: Row[] };
 /** What an e-mail says, independent of its text and HTML parts. */
 export type EmailContent = {
   localizer: Localizer;
-  subject: string;
+  title: string;
+  /** Null for a refund, whose receipt names the purchase. */
+  routeTitle: string | null;
   paragraphs: string[];
   orderNumber: string;
   installation: Installation | null;
@@ -43,10 +45,8 @@ export function buildEsimContent(
   const hasReceipt = kind === 'order' || kind === 'topUpReceipt';
   return {
     localizer,
-    subject: t(`email.${kind}.subject`, {
-      route: formatter.formatRouteTitle(esim.stops),
-      amount: formatter.formatGb(calculateRemainingMb(esim)),
-    }),
+    title: t(`email.${kind}.title`, { amount: formatter.formatGb(calculateRemainingMb(esim)) }),
+    routeTitle: formatter.formatRouteTitle(esim.stops),
     paragraphs: [t(`email.${kind}.body`)],
     orderNumber: esim.orderNumber,
     installation: hasInstallation ? buildInstallation(localizer, esim) : null,
@@ -64,7 +64,8 @@ export function buildRefundContent(
   const isUndelivered = UNDELIVERED_REASONS.includes(purchase.payment.reason);
   return {
     localizer,
-    subject: t('email.refund.subject', { amount: receipt.total.value }),
+    title: t('email.refund.title', { amount: receipt.total.value }),
+    routeTitle: null,
     paragraphs: [
       isUndelivered ? t('email.refund.notDelivered') : t('email.refund.cancelled'),
       t('email.refund.timing'),

@@ -21,6 +21,7 @@ export const styles = {
   },
   brand: { margin: '0 0 20px', fontSize: '20px', fontWeight: 700, textTransform: 'lowercase' },
   heading: { margin: 0, fontSize: '26px', lineHeight: '32px' },
+  route: { margin: '4px 0 0', fontSize: '17px' },
   content: { padding: '8px 20px 24px' },
   button: {
     display: 'block',

@@ -7,9 +7,10 @@ import { type EmailProps, QR_CODE_CONTENT_ID } from './emailProps';
 import { renderEmailText } from './renderEmailText';
 
 export async function renderEmail(email: EmailProps): Promise<Omit<EmailMessage, 'to'>> {
-  const { subject, installation } = email;
+  const { localizer, title, routeTitle, installation } = email;
   return {
-    subject,
+    subject:
+      routeTitle === null ? title : localizer.t('email.subject', { title, route: routeTitle }),
     text: renderEmailText(email),
     html: renderDocument(<EmailDocument {...email} />),
     inlineImages: installation

@@ -6,10 +6,11 @@ function formatRow({ label, value }: Row): string {
 }
 
 export function renderEmailText(email: EmailProps): string {
-  const { localizer, subject, paragraphs, orderLink, installation, receipt, seller } = email;
+  const { localizer, title, routeTitle, paragraphs, orderLink, installation, receipt, seller } =
+    email;
   const { t } = localizer;
   const blocks = [
-    [subject],
+    routeTitle === null ? [title] : [title, routeTitle],
     paragraphs,
     orderLink === null ? null : [t('email.openEsim'), orderLink, t('email.keepLinkPrivate')],
     installation && [

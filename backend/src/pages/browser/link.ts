@@ -36,12 +36,10 @@ function loadEsim(): void {
   fetchEsim().catch(() => showPanel('failed'));
 }
 
-function reloadEsim(): void {
+getElement('#retry').addEventListener('click', () => {
   showPanel('loading');
   loadEsim();
-}
-
-getElement('#retry').addEventListener('click', reloadEsim);
+});
 // Opening another order link in the same tab changes only the fragment.
-addEventListener('hashchange', reloadEsim);
+addEventListener('hashchange', () => location.reload());
 loadEsim();

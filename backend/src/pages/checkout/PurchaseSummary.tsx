@@ -11,7 +11,7 @@ export default function PurchaseSummary({ localizer, quote }: Props): JSX.Elemen
   const { title, subtitle, countryCodes } = describePurchase(localizer, quote);
   return (
     <section class="card">
-      <div class="row">
+      <div class="row summary-heading">
         <h2>{title}</h2>
         <span class="flags">
           {countryCodes.map((countryCode) => (
@@ -22,10 +22,10 @@ export default function PurchaseSummary({ localizer, quote }: Props): JSX.Elemen
       <p class="caption">{subtitle}</p>
       <hr />
       <div class="row">
-        <p>
-          <strong>{t('common.total')}</strong>{' '}
-          <span class="caption">{t('common.taxIncluded')}</span>
-        </p>
+        <div>
+          <strong>{t('common.total')}</strong>
+          <p class="caption">{t('common.taxIncluded')}</p>
+        </div>
         <strong class="total">
           {formatter.formatMoney(quote.price.totalCents, quote.currency)}
         </strong>

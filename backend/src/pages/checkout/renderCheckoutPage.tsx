@@ -12,7 +12,7 @@ type PageInput = Pick<CheckoutConfig, 'status' | 'checkoutPath' | 'shouldReturnT
 };
 
 export async function renderCheckoutPage(
-  { appUrlPrefix, checkout, seller }: Settings,
+  { appUrlPrefix, checkout, seller }: Pick<Settings, 'appUrlPrefix' | 'checkout' | 'seller'>,
   { purchase, now, ...pageConfig }: PageInput,
 ): Promise<string> {
   const {

@@ -25,6 +25,11 @@ const CHALLENGED_NUMBERS = [
   TEST_CARDS.authenticationFailed.number,
 ];
 
+function addPlaceholderColor(color: string | number = 'gray'): void {
+  const textContent = `input::placeholder { color: ${color} }`;
+  document.head.append(Object.assign(document.createElement('style'), { textContent }));
+}
+
 export function createFakeCardFieldsSession(): CardFieldsOneTimePaymentSession {
   const inputs = new Map<CardFieldTypes, HTMLInputElement>();
   const listeners = new Map<MerchantMessagingEvents, (payload: EventPayload) => void>();
@@ -63,6 +68,7 @@ export function createFakeCardFieldsSession(): CardFieldsOneTimePaymentSession {
       inputMode: 'numeric',
     });
     Object.assign(input.style, { width: '100%' }, style?.input);
+    addPlaceholderColor(style?.['input::placeholder']?.color);
     input.oninput = () => emitEvent('change', type);
     input.onfocus = () => emitEvent('focus', type);
     input.onblur = () => emitEvent('blur', type);

@@ -8,11 +8,11 @@ type FieldType = (typeof FIELD_TYPES)[number];
 
 /** The inputs are in PayPal's frames, which the page's style sheet and fonts do not reach. */
 function buildFieldStyle(container: HTMLElement): MerchantStyleObject {
-  const { color, backgroundColor } = getComputedStyle(container);
+  const computedStyle = getComputedStyle(container);
   return {
     input: {
-      color,
-      background: backgroundColor,
+      color: computedStyle.color,
+      background: computedStyle.backgroundColor,
       border: 'none',
       boxShadow: 'none',
       outline: 'none',
@@ -22,6 +22,7 @@ function buildFieldStyle(container: HTMLElement): MerchantStyleObject {
       height: '48px',
       padding: '0 14px',
     },
+    'input::placeholder': { color: computedStyle.getPropertyValue('--muted') },
   };
 }
 

@@ -26,9 +26,9 @@ export function createPaymentFlow(config: CheckoutConfig): PaymentFlow {
   let isPaying = false;
   let hasResult = false;
 
-  // During a payment, only the server can tell whether the capture started in time.
+  // The server decides between expired and paid, since another page can have paid meanwhile.
   setTimeout(() => {
-    if (!isPaying && !hasResult) showPanel('expired');
+    if (!isPaying && !hasResult) location.reload();
   }, config.expiresInMs);
 
   async function callEndpoint(name: string, body: object): Promise<CheckoutResponse> {

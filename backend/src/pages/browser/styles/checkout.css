@@ -1,13 +1,17 @@
+.summary-heading {
+  flex-wrap: wrap;
+  row-gap: 4px;
+  margin-block-end: 4px;
+}
+
 .flags {
   display: flex;
+  gap: 4px;
 }
 
 .flags .flag {
   inline-size: 24px;
   block-size: 24px;
-  margin-inline-start: -6px;
-  border-radius: 50%;
-  box-shadow: 0 0 0 2px var(--card);
 }
 
 .total {

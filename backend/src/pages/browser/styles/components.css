@@ -64,6 +64,7 @@
 }
 
 .message p {
+  text-wrap: balance;
   color: var(--muted);
 }
 

@@ -1,0 +1,87 @@
+import { MINUTE_MS } from '@farhop/core';
+import { afterAll, afterEach, expect, it } from 'vitest';
+
+import { TEST_CARDS } from '../../../dev/backend/paypal/testCards';
+import { postJson, startTestWebsite } from '../../support/startTestWebsite';
+
+const { backend, createUnpaidOrder, close } = await startTestWebsite();
+const { payPal, clock } = backend;
+afterAll(close);
+afterEach(() => payPal.clearFaults());
+
+async function startPayment(paymentMethod = 'card') {
+  const { checkoutUrl } = await createUnpaidOrder();
+  const { payPalOrderId } = await (
+    await postJson(`${checkoutUrl}/paypal-order`, { paymentMethod })
+  ).json();
+  const capture = async () => (await postJson(`${checkoutUrl}/capture`, { payPalOrderId })).json();
+  return { checkoutUrl, payPalOrderId, capture };
+}
+
+it("allows scripts from itself and the payment SDKs' hosts only", async () => {
+  const { checkoutUrl } = await createUnpaidOrder();
+  const { headers } = await fetch(checkoutUrl);
+  expect(headers.get('content-security-policy')).toContain(
+    "script-src 'self' https://*.paypal.com https://*.paypalobjects.com https://sdk.farhop.example;",
+  );
+});
+
+it('reveals neither the access token nor the e-mail address', async () => {
+  const { checkoutUrl, accessToken } = await createUnpaidOrder();
+  const html = await (await fetch(checkoutUrl)).text();
+  expect(html).toContain('Pay €10.00');
+  expect(checkoutUrl + html).not.toContain(accessToken);
+  expect(html).not.toContain('traveller@example.com');
+});
+
+it.each([
+  ['success', 'paid'],
+  ['declined', 'declined'],
+  ['captureDeclined', 'declined'],
+  ['authenticationFailed', 'declined'],
+  ['pending', 'confirming'],
+] as const)('reports the capture of test card %s as %s', async (cardName, expectedStatus) => {
+  const { payPalOrderId, capture } = await startPayment();
+  payPal.approveOrder(payPalOrderId, { cardNumber: TEST_CARDS[cardName].number });
+  expect(await capture()).toEqual({ status: expectedStatus });
+});
+
+it('stays payable when the order is not approved', async () => {
+  const { capture } = await startPayment();
+  expect(await capture()).toEqual({ status: 'payable' });
+});
+
+it('reports an unknown outcome when PayPal is down after the approval', async () => {
+  const { payPalOrderId, capture } = await startPayment();
+  payPal.approveOrder(payPalOrderId, { cardNumber: TEST_CARDS.success.number });
+  payPal.addFault({ method: 'getOrder', mode: 'serverError' });
+  expect(await capture()).toEqual({ status: 'confirming' });
+});
+
+it('captures when PayPal redirects to the return URL', async () => {
+  const { payPalOrderId } = await startPayment('paypal');
+  const { returnUrl } = payPal.approveOrder(payPalOrderId, { wallet: 'paypal' });
+
+  const html = await (await fetch(`${returnUrl}&token=${payPalOrderId}&PayerID=PAYER`)).text();
+
+  expect(html.match(/data-panel="\w+"/g)).toEqual(['data-panel="paid"']);
+});
+
+it('creates no PayPal order for an expired quote', async () => {
+  const { checkoutUrl } = await createUnpaidOrder();
+  clock.advance(15 * MINUTE_MS);
+  const response = await postJson(`${checkoutUrl}/paypal-order`, { paymentMethod: 'card' });
+  expect(await response.json()).toEqual({ status: 'expired' });
+});
+
+it("refuses to capture another purchase's PayPal order", async () => {
+  const [{ checkoutUrl }, { payPalOrderId }] = [await startPayment(), await startPayment()];
+  const response = await postJson(`${checkoutUrl}/capture`, { payPalOrderId });
+  expect([response.status, await response.json()]).toEqual([404, { code: 'notFound' }]);
+});
+
+it('refuses an unknown payment method', async () => {
+  const { checkoutUrl } = await createUnpaidOrder();
+  const response = await postJson(`${checkoutUrl}/paypal-order`, { paymentMethod: 'cash' });
+  expect([response.status, await response.json()]).toEqual([400, { code: 'invalidRequest' }]);
+});
