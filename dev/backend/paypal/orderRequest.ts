@@ -43,7 +43,6 @@ export const OrderRequestSchema = v.strictObject({
   payment_source: v.optional(
     v.strictObject({
       card: v.optional(CardSourceSchema),
-      google_pay: v.optional(CardSourceSchema),
       paypal: v.optional(PayPalSourceSchema),
     }),
   ),

@@ -48,7 +48,7 @@ export function createOrder(
   if (original) return { status: 200, resource: buildOrderResource(original) };
 
   const [unit] = body.purchase_units;
-  const redirectUrls = (source?.paypal ?? source?.card ?? source?.google_pay)?.experience_context;
+  const redirectUrls = (source?.paypal ?? source?.card)?.experience_context;
   const order: OrderRecord = {
     payPalOrderId: generatePayPalId(),
     requestId,

@@ -20,9 +20,8 @@ function buildPaymentSource(request: CreatePayPalOrderRequest): object | undefin
     case 'card':
       return { card: { attributes, experience_context: redirectUrls } };
     case 'googlePay':
-      return { google_pay: { attributes, experience_context: redirectUrls } };
     case 'applePay':
-      // The Web SDK attaches the payment source when it confirms the order.
+      // The Web SDK attaches the wallet's token when it confirms the order.
       return undefined;
     case 'paypal':
       return {
