@@ -1,0 +1,92 @@
+import { existsSync } from 'node:fs';
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { apiSchemas } from '@farhop/core';
+import { execa } from 'execa';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+
+import { buildBackend } from './buildBackend';
+
+// Outside the repository, so that none of its packages can be resolved.
+const outputDirectory = await mkdtemp(join(tmpdir(), 'farhop-build-'));
+const runInOutput = execa({ cwd: outputDirectory });
+
+async function readJson(path: string | URL) {
+  return JSON.parse(await readFile(path, 'utf8'));
+}
+
+/** Lists the functions as `firebase deploy` does. */
+async function listFunctions() {
+  const manifestPath = join(outputDirectory, 'functions.json');
+  await runInOutput({
+    env: { FUNCTIONS_MANIFEST_OUTPUT_PATH: manifestPath, GCLOUD_PROJECT: 'demo-build' },
+  })`node_modules/.bin/firebase-functions`;
+  return (await readJson(manifestPath)).endpoints;
+}
+
+let endpoints: Record<string, unknown>;
+
+beforeAll(async () => {
+  await buildBackend(outputDirectory);
+  await runInOutput`npm ci --offline --ignore-scripts --no-audit --no-engine-strict`;
+  endpoints = await listFunctions();
+}, 180_000);
+
+afterAll(() => rm(outputDirectory, { recursive: true }), 60_000);
+
+describe('the built directory, installed on its own', () => {
+  it('lists each function that the app, PayPal and the carrier call', () => {
+    expect(Object.keys(endpoints)).toEqual(
+      expect.arrayContaining([
+        ...Object.keys(apiSchemas),
+        'web',
+        'payPalWebhook',
+        'carrierCallback',
+      ]),
+    );
+  });
+
+  it('gives each function the region, an instance limit, a timeout and the secrets', () => {
+    for (const endpoint of Object.values(endpoints)) {
+      expect(endpoint).toMatchObject({
+        region: ['europe-west1'],
+        maxInstances: 20,
+        timeoutSeconds: expect.any(Number),
+        secretEnvironmentVariables: expect.arrayContaining([{ key: 'PAYPAL_CLIENT_SECRET' }]),
+      });
+    }
+  });
+
+  it('locks the version of firebase-admin that the tests use', async () => {
+    const { packages } = await readJson(join(outputDirectory, 'package-lock.json'));
+    const rootLockfile = await readJson(new URL('../../package-lock.json', import.meta.url));
+
+    expect(packages['node_modules/firebase-admin'].integrity).toBe(
+      rootLockfile.packages['node_modules/firebase-admin'].integrity,
+    );
+  });
+
+  it('installs no package of the app', () => {
+    expect(existsSync(join(outputDirectory, 'node_modules/react-native'))).toBe(false);
+  });
+
+  it.each(['checkout.js', 'link.js', 'pages.css', 'flags/pt.svg'])('has the asset %s', (name) => {
+    expect(existsSync(join(outputDirectory, 'assets', name))).toBe(true);
+  });
+
+  it('holds no code from dev/ or test/', async () => {
+    const bundle = await readFile(join(outputDirectory, 'index.js'), 'utf8');
+
+    expect(bundle.match(/^\/\/ (\.\.\/)*(\w+\/)?(dev|test)\/.*/gm)).toBeNull();
+  });
+
+  it('names the missing settings when a function starts', { timeout: 30_000 }, async () => {
+    const script = "require('.').createQuote.run({})";
+
+    await expect(runInOutput`node --eval ${script}`).rejects.toThrow(
+      /WEB_ORIGIN is missing;.*PAYPAL_CLIENT_SECRET is missing/,
+    );
+  });
+});

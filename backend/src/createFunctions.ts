@@ -1,0 +1,19 @@
+import { createAccessFunctions } from './functions/accessFunctions';
+import { createEmailFunctions } from './functions/emailFunctions';
+import { createEsimFunctions } from './functions/esimFunctions';
+import type { FunctionContext } from './functions/functionContext';
+import { createOperatorFunctions } from './functions/operatorFunctions';
+import { createPaymentFunctions } from './functions/paymentFunctions';
+import { createWebFunctions } from './functions/webFunctions';
+
+/** Every Cloud Function, by its deployed name. */
+export function createFunctions(context: FunctionContext): Record<string, unknown> {
+  return {
+    ...createAccessFunctions(context),
+    ...createEmailFunctions(context),
+    ...createEsimFunctions(context),
+    ...createOperatorFunctions(context),
+    ...createPaymentFunctions(context),
+    ...createWebFunctions(context),
+  };
+}
