@@ -1,0 +1,38 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 90_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'UTC',
+    permissions: ['clipboard-read', 'clipboard-write'],
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+      args: [
+        '--disable-background-networking',
+        '--disable-component-update',
+        '--disable-sync',
+        '--disable-quic',
+        '--no-first-run',
+      ],
+    },
+  },
+  // With FARHOP_CONTROL_URL set, the tests use that running stack. Otherwise the named group sets it.
+  webServer: process.env.FARHOP_CONTROL_URL
+    ? undefined
+    : {
+        command: 'node --import tsx test/e2e/support/serveStack.ts',
+        wait: { stdout: /Control page: (?<farhop_control_url>\S+)/ },
+        timeout: 300_000,
+        gracefulShutdown: { signal: 'SIGTERM', timeout: 45_000 },
+      },
+});
