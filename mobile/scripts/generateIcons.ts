@@ -1,10 +1,11 @@
 import path from 'node:path';
 
 import { LOGO_MARK } from '../src/components/artwork/logoMark';
-import { lightColors } from '../src/theme/colors';
+import { darkColors, lightColors } from '../src/theme/colors';
 import { writePng } from './writePng';
 
-const OUTPUT_DIRECTORY = path.join(__dirname, '../assets/icons');
+const ICON_DIRECTORY = path.join(__dirname, '../assets/icons');
+const WEAR_DIRECTORY = path.join(__dirname, '../wear/src/main/res/drawable-nodpi');
 
 const BACKGROUND = `
   <linearGradient id="header" x1="1" y1="0" x2="0" y2="1">
@@ -23,17 +24,28 @@ function drawMark(markWidth: number): string {
     </g>`;
 }
 
-const ICONS = [
-  { name: 'app', width: 1024, content: BACKGROUND + drawMark(66) },
-  // Android masks an adaptive icon to as little as its central 61 %.
-  { name: 'adaptive-foreground', width: 1024, content: drawMark(46) },
-  { name: 'adaptive-background', width: 432, content: BACKGROUND },
-  { name: 'notification', width: 96, content: drawMark(92) },
-  // Android 12 masks the splash icon to a circle.
-  { name: 'splash', width: 1024, content: drawMark(66) },
-];
-
-for (const { name, width, content } of ICONS) {
+function writeIcon(directory: string, name: string, width: number, content: string): void {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100">${content}</svg>`;
-  writePng(path.join(OUTPUT_DIRECTORY, `${name}.png`), svg, width);
+  writePng(path.join(directory, `${name}.png`), svg, width);
 }
+
+function clipToCircle(content: string): string {
+  return `<clipPath id="circle"><circle cx="50" cy="50" r="50"/></clipPath><g clip-path="url(#circle)">${content}</g>`;
+}
+
+/** The picture in the watch's tile picker has no text, so that it suits every language. */
+const TILE_PREVIEW = `
+  <circle cx="50" cy="50" r="50"/>
+  <g fill="none" stroke-width="4.5" stroke-linecap="round" transform="rotate(-90 50 50)">
+    <circle cx="50" cy="50" r="43" stroke="${darkColors.fill}"/>
+    <circle cx="50" cy="50" r="43" stroke="${darkColors.success}" stroke-dasharray="173 270"/>
+  </g>`;
+
+writeIcon(ICON_DIRECTORY, 'app', 1024, BACKGROUND + drawMark(66));
+// Android masks an adaptive icon to as little as its central 61 %.
+writeIcon(ICON_DIRECTORY, 'adaptive-foreground', 1024, drawMark(46));
+writeIcon(ICON_DIRECTORY, 'adaptive-background', 432, BACKGROUND);
+writeIcon(ICON_DIRECTORY, 'notification', 96, drawMark(92));
+writeIcon(ICON_DIRECTORY, 'splash', 1024, drawMark(66));
+writeIcon(WEAR_DIRECTORY, 'app_icon', 192, clipToCircle(BACKGROUND + drawMark(62)));
+writeIcon(WEAR_DIRECTORY, 'tile_preview', 400, TILE_PREVIEW + drawMark(44));

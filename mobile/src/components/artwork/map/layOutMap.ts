@@ -15,6 +15,8 @@ const SIDE_MARGIN = 44;
 const SHEET_OVERLAP = 24;
 const WORLD_DOT_SPACING = 3;
 const ROUTE_DOT_SPACING = 5;
+/** Below this scale, islands such as New Zealand need the world's finer dots. */
+const MIN_ROUTE_DOT_SCALE = 3;
 
 function locateStops(countryCodes: string[]): Marker[] {
   return countryCodes.flatMap((countryCode, stopIndex) => {
@@ -43,14 +45,15 @@ export function layOutMap(countryCodes: string[], size: Size, topInset: number):
   }
 
   const viewport = frameRoute(stops, size, stopArea);
+  const dotSpacing = viewport.scale < MIN_ROUTE_DOT_SCALE ? WORLD_DOT_SPACING : ROUTE_DOT_SPACING;
   const markers = separateMarkers(
     stops.map((stop) => ({ ...stop, ...projectToScreen(stop, viewport) })),
     MIN_MARKER_DISTANCE,
     stopArea,
   );
   return {
-    landPath: buildLandPath(viewport, size, ROUTE_DOT_SPACING),
-    dotSpacing: ROUTE_DOT_SPACING,
+    landPath: buildLandPath(viewport, size, dotSpacing),
+    dotSpacing,
     arcs: buildArcs(markers, topInset + 2),
     markers,
   };

@@ -10,6 +10,7 @@ export type Viewport = { origin: Point; scale: number };
 const MAX_ROUTE_SCALE = 13;
 const MAX_SINGLE_STOP_SCALE = 6;
 const MIN_LAND_FRACTION = 0.12;
+const MAX_SINGLE_STOP_LAND_FRACTION = 0.85;
 const LAND_SAMPLE_SPACING = 16;
 const ZOOM_OUT_FACTOR = 0.8;
 /** The world view starts at the Bering Strait, so that no continent is split. */
@@ -28,13 +29,15 @@ function calculateBounds(points: Point[]): Bounds {
 
 function calculateLandFraction({ origin, scale }: Viewport, { width, height }: Size): number {
   let landCount = 0;
+  let sampleCount = 0;
   for (let y = height / 2; y < height; y += LAND_SAMPLE_SPACING) {
     const isLand = createLandTest(origin.y + y / scale);
     for (let x = 0; x < width; x += LAND_SAMPLE_SPACING) {
+      sampleCount += 1;
       if (isLand(origin.x + x / scale)) landCount += 1;
     }
   }
-  return (landCount * LAND_SAMPLE_SPACING ** 2) / ((width * height) / 2);
+  return landCount / sampleCount;
 }
 
 /** Shifts positions by one world width where that narrows the route, as across the Pacific. */
@@ -61,7 +64,7 @@ export function frameWorld({ width, height }: Size, topInset: number): Viewport 
   return { origin: { x: WORLD_VIEW_CORNER.x, y: WORLD_VIEW_CORNER.y - top / scale }, scale };
 }
 
-/** Centres `positions` in `stopArea`, zoomed out far enough to show a coast beside an island. */
+/** Centres `positions` in `stopArea`, zoomed out far enough to show a recognisable coast. */
 export function frameRoute(positions: Point[], size: Size, stopArea: Bounds): Viewport {
   const route = calculateBounds(positions);
   const centreAtScale = (scale: number): Viewport => ({
@@ -72,6 +75,12 @@ export function frameRoute(positions: Point[], size: Size, stopArea: Bounds): Vi
     },
   });
 
+  const showsCoast = (viewport: Viewport): boolean => {
+    const landFraction = calculateLandFraction(viewport, size);
+    const maxLandFraction = positions.length === 1 ? MAX_SINGLE_STOP_LAND_FRACTION : 1;
+    return landFraction >= MIN_LAND_FRACTION && landFraction <= maxLandFraction;
+  };
+
   let viewport = centreAtScale(
     Math.min(
       positions.length === 1 ? MAX_SINGLE_STOP_SCALE : MAX_ROUTE_SCALE,
@@ -79,10 +88,7 @@ export function frameRoute(positions: Point[], size: Size, stopArea: Bounds): Vi
       (stopArea.maxY - stopArea.minY) / (route.maxY - route.minY),
     ),
   );
-  while (
-    viewport.scale * ZOOM_OUT_FACTOR > size.width / WORLD_WIDTH &&
-    calculateLandFraction(viewport, size) < MIN_LAND_FRACTION
-  ) {
+  while (viewport.scale * ZOOM_OUT_FACTOR > size.width / WORLD_WIDTH && !showsCoast(viewport)) {
     viewport = centreAtScale(viewport.scale * ZOOM_OUT_FACTOR);
   }
   return viewport;

@@ -1,0 +1,2 @@
+export * from './buildWidgetTimeline';
+export * from './widgetEntry';

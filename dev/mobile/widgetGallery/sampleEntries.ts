@@ -1,0 +1,54 @@
+import {
+  buildWidgetTimeline,
+  DAY_MS,
+  loadLocalizer,
+  type WidgetEntry,
+  type WidgetEsim,
+} from '@farhop/core';
+
+const NOW = Date.UTC(2027, 0, 10, 9, 38);
+
+const ACTIVE_ESIM: WidgetEsim = {
+  id: '11111111-1111-4111-8111-111111111111',
+  stops: ['PT', 'ES', 'FR', 'IT'].map((countryCode) => ({ countryCode })),
+  totalMb: 10_000,
+  usedMb: 3600,
+  days: 14,
+  installedAt: NOW - 6 * DAY_MS,
+  firstConnectedAt: NOW - 5 * DAY_MS,
+  expiresAt: NOW + 9 * DAY_MS,
+  cancelledAt: null,
+  measuredAt: NOW,
+  updatedAt: NOW,
+};
+
+type SampleEntries = { active: WidgetEntry } & Record<string, WidgetEntry>;
+
+export async function buildSampleEntries(): Promise<SampleEntries> {
+  const localizer = await loadLocalizer({ language: 'en', countryCode: 'IE' });
+  const buildEntry = (changes: Partial<WidgetEsim>): WidgetEntry =>
+    buildWidgetTimeline({ ...ACTIVE_ESIM, ...changes }, localizer, NOW)[0];
+
+  return {
+    active: buildEntry({}),
+    notStarted: buildEntry({
+      stops: [{ countryCode: 'JP' }],
+      usedMb: 0,
+      firstConnectedAt: null,
+      expiresAt: null,
+    }),
+    low: buildEntry({ usedMb: 8200, expiresAt: NOW + 4 * DAY_MS }),
+    critical: buildEntry({ usedMb: 9550, expiresAt: NOW + DAY_MS }),
+    usedUp: buildEntry({ usedMb: 10_000 }),
+    expired: buildEntry({ expiresAt: NOW }),
+    longText: buildEntry({
+      stops: [{ countryCode: 'BA' }, { countryCode: 'VC' }],
+      totalMb: 100_000,
+      usedMb: 11_200,
+      days: 90,
+      expiresAt: NOW + 88 * DAY_MS,
+    }),
+    rightToLeft: { ...buildEntry({}), isRightToLeft: true },
+    noEsim: buildWidgetTimeline(null, localizer, NOW)[0],
+  };
+}

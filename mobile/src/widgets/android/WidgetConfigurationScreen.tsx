@@ -1,0 +1,61 @@
+import type { Localizer, WidgetEntry, WidgetStyle } from '@farhop/core';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect, useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import type { WidgetConfigurationScreenProps } from 'react-native-android-widget';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { loadFonts } from '../../theme';
+import { loadCurrentEntry, loadWidget, loadWidgetLocalizer } from './loadWidget';
+import { readWidgetStyle, writeWidgetStyle } from './widgetStorage';
+import WidgetStyleForm from './WidgetStyleForm';
+
+type FormState = { localizer: Localizer; entry: WidgetEntry; widgetStyle: WidgetStyle };
+
+async function loadFormState(widgetId: number): Promise<FormState> {
+  const [localizer, entry, widgetStyle] = await Promise.all([
+    loadWidgetLocalizer(),
+    loadCurrentEntry(),
+    readWidgetStyle(widgetId),
+    loadFonts(),
+  ]);
+  return { localizer, entry, widgetStyle };
+}
+
+/** The root of its own activity, which the launcher opens to add or edit a widget. */
+export default function WidgetConfigurationScreen({
+  widgetInfo,
+  renderWidget,
+  setResult,
+}: WidgetConfigurationScreenProps): ReactElement {
+  const [formState, setFormState] = useState<FormState | null>(null);
+
+  useEffect(() => {
+    loadFormState(widgetInfo.widgetId).then(setFormState, () => setResult('cancel'));
+  }, [widgetInfo.widgetId, setResult]);
+
+  async function saveStyle(widgetStyle: WidgetStyle): Promise<void> {
+    await writeWidgetStyle(widgetInfo.widgetId, widgetStyle);
+    renderWidget(await loadWidget(widgetInfo));
+    setResult('ok');
+  }
+
+  return (
+    <SafeAreaProvider>
+      <KeyboardProvider>
+        <StatusBar style="light" />
+        {formState && (
+          <I18nextProvider i18n={formState.localizer.i18n}>
+            <WidgetStyleForm
+              entry={formState.entry}
+              initialStyle={formState.widgetStyle}
+              onSave={saveStyle}
+              onCancel={() => setResult('cancel')}
+            />
+          </I18nextProvider>
+        )}
+      </KeyboardProvider>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,48 @@
+'use no memo';
+
+import type { WidgetTone } from '@farhop/core';
+import type { ReactElement } from 'react';
+import { FlexWidget, TextWidget } from 'react-native-android-widget';
+
+import type { WidgetContext } from './widgetContext';
+
+type Props = {
+  context: WidgetContext;
+  text: string;
+  size: number;
+  tone?: WidgetTone;
+  isCaption?: boolean;
+  maxLineCount?: number;
+  /** Takes the free width of a row, and is truncated before its siblings are. */
+  isFlexible?: boolean;
+};
+
+export default function WidgetText({
+  context,
+  text,
+  size,
+  tone = 'neutral',
+  isCaption = false,
+  maxLineCount = 1,
+  isFlexible = false,
+}: Props): ReactElement {
+  const { isRightToLeft } = context.entry;
+  const element = (
+    <TextWidget
+      text={text}
+      maxLines={maxLineCount}
+      truncate="END"
+      // The widget is a bitmap of a fixed size, which larger text would overflow.
+      allowFontScaling={false}
+      style={{
+        fontSize: size,
+        color: context.palette[isCaption ? 'muted' : tone],
+        textAlign: isRightToLeft ? 'right' : 'left',
+        ...(!isCaption && { fontFamily: 'Urbanist_700Bold', fontWeight: '700' }),
+      }}
+    />
+  );
+  if (!isFlexible) return element;
+  const alignItems = isRightToLeft ? 'flex-end' : 'flex-start';
+  return <FlexWidget style={{ flex: 1, width: 0, alignItems }}>{element}</FlexWidget>;
+}

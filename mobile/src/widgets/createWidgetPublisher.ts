@@ -1,0 +1,27 @@
+import { buildWidgetTimeline, type Esim, type Localizer, type WidgetTimeline } from '@farhop/core';
+
+import { syncWatch } from './watch/syncWatch';
+
+export type WidgetPublisher = {
+  /** Shows `esim` on the widgets and the watch, or the invitation to the shop for `null`. */
+  publish: (esim: Esim | null, localizer: Localizer) => Promise<void>;
+};
+
+type UpdateWidgets = (timeline: WidgetTimeline, localizer: Localizer) => Promise<void>;
+
+export function createWidgetPublisher(updateWidgets: UpdateWidgets): WidgetPublisher {
+  let previousPublication: Promise<unknown> = Promise.resolve();
+
+  return {
+    publish(esim, localizer) {
+      // Publications run in order, so that a slow one cannot restore a revoked eSIM.
+      const publication = previousPublication.then(async () => {
+        const timeline = buildWidgetTimeline(esim, localizer, Date.now());
+        await updateWidgets(timeline, localizer);
+        await syncWatch(timeline, localizer);
+      });
+      previousPublication = publication.catch(() => undefined);
+      return publication;
+    },
+  };
+}
