@@ -40,7 +40,7 @@ export type Grant = v.InferOutput<typeof GrantSchema>;
 /** `linkRequests/{SHA-256 of the e-mail address}`: the recent calls of `requestOrderLinks`. */
 const LinkRequestsSchema = v.object({
   requestTimes: v.array(TimestampSchema),
-  deleteAt: v.custom<Timestamp>((value) => value instanceof Timestamp),
+  deleteAt: v.instance(Timestamp),
 });
 
 export function getAccessCollections(firestore: Firestore) {

@@ -1,22 +1,11 @@
-import type { EsimProfile, Stop } from '@farhop/core';
+import type { EsimProfile, Stop, UsageReport } from '@farhop/core';
 
 export type CarrierPlan = { stops: Stop[]; totalMb: number; days: number };
 
 /** Absolute totals after a top-up. `expiresAt` is null before the first connection. */
 export type CarrierTopUp = CarrierPlan & { expiresAt: number | null };
 
-export type CarrierUsage = {
-  /** Cumulative. */
-  usedMb: number;
-  /** First installation of any of the eSIM's profiles. */
-  installedAt: number | null;
-  /** ICCID of the current profile if that profile is installed. */
-  installedIccid: string | null;
-  firstConnectedAt: number | null;
-  measuredAt: number;
-  appliedTopUpIds: string[];
-  currentCountryCode: string | null;
-};
+export type CarrierUsage = UsageReport & { appliedTopUpIds: string[] };
 
 /**
  * The carrier contract of docs/carrier.md. Every method is idempotent by its ids and throws

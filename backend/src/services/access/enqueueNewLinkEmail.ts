@@ -1,14 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Transaction, WriteBatch } from 'firebase-admin/firestore';
-
+import type { Writer } from '../../db/writer';
 import type { Dependencies } from '../../dependencies';
 import { enqueueEmail } from '../emails/enqueueEmail';
 
 /** The link's token is issued when the e-mail is sent. */
 export function enqueueNewLinkEmail(
   dependencies: Dependencies,
-  writer: Transaction | WriteBatch,
+  writer: Writer,
   orderId: string,
 ): void {
   enqueueEmail(dependencies, writer, { id: `newLink_${randomUUID()}`, orderId, kind: 'newLink' });

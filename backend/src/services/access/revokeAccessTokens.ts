@@ -42,7 +42,7 @@ export async function revokeAccessTokensInTransaction(
     else transaction.set(grant.ref, remainingGrant);
   }
 
-  // Changing the document makes Firestore evaluate the rules again for each open listener.
+  // A change to the eSIM has the rules evaluated again for its open listeners, which then fail.
   const esim = esimSnapshot.data();
   if (esim) writeEsim(dependencies, transaction, esim);
 
