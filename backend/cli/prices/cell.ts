@@ -2,7 +2,7 @@
 export type Cell = string | number | boolean | Date | null;
 
 /** A spreadsheet runs such text as a formula. Leading apostrophes match, so escaping is reversible. */
-export const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
+const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
 
 const INVISIBLE_CHARACTERS = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
 
@@ -12,11 +12,19 @@ export function getCellText(cell: Cell | undefined): string {
   return text.normalize('NFC').replace(INVISIBLE_CHARACTERS, '').replace(/\s+/g, ' ').trim();
 }
 
+/** East Asian keyboards type １．２０ for 1.20. */
+export function toHalfWidth(text: string): string {
+  return text.replace(/[\uFF01-\uFF5E]/g, (character) => character.normalize('NFKC'));
+}
+
 export function isBlankRow(cells: Cell[]): boolean {
   return cells.every((cell) => getCellText(cell) === '');
 }
 
-/** Removes the apostrophe that an export puts before text that looks like a formula. */
+export function escapeFormula(text: string): string {
+  return FORMULA_PATTERN.test(text) ? `'${text}` : text;
+}
+
 export function unescapeFormula(text: string): string {
   return text.startsWith("'") && FORMULA_PATTERN.test(text) ? text.slice(1) : text;
 }

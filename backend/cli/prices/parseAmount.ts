@@ -1,7 +1,7 @@
 import { CENTS_PER_UNIT } from '@farhop/core';
 
 import { MAX_PRICE_CENTS } from '../../src/services/catalog/priceList';
-import { type Cell, getCellText } from './cell';
+import { type Cell, getCellText, toHalfWidth } from './cell';
 import { isCurrencyMarker } from './currency';
 import type { ParseResult } from './priceFileError';
 
@@ -54,7 +54,7 @@ export function parseAmount(cell: Cell, isInCents: boolean): ParseResult<Amount>
   if (typeof cell === 'number') return convertToAmount(cell, isInCents, null);
   if (cell instanceof Date) return { error: 'the cell is a date: format the column as numbers' };
 
-  const text = getCellText(cell);
+  const text = toHalfWidth(getCellText(cell));
   if (text === '') return { error: 'the price is missing: write 0 for no charge' };
   const match = text.length <= MAX_TEXT_LENGTH ? AMOUNT_PATTERN.exec(text) : null;
   if (!match) return { error: NOT_A_NUMBER };

@@ -1,5 +1,5 @@
 import type { PriceListNetwork } from '../../src/services/catalog/priceList';
-import { type Cell, getCellText, isBlankRow } from './cell';
+import { type Cell, getCellText, isBlankRow, toHalfWidth } from './cell';
 import { type CurrencyMention, isCurrencyMarker } from './currency';
 import type { Column, Field, Header } from './findHeader';
 import { parseAmount } from './parseAmount';
@@ -71,7 +71,8 @@ export function parsePriceRow(header: Header, cells: Cell[], row: number): Price
     return { value: amount.value.cents };
   }
 
-  function parseCurrency(marker: string, column: Column): ParseResult<string> {
+  function parseCurrency(text: string, column: Column): ParseResult<string> {
+    const marker = toHalfWidth(text);
     if (marker === '') return { value: marker };
     if (!isCurrencyMarker(marker)) return { error: 'unknown currency: use a code such as EUR' };
     result.currencyMentions.push({ ...locateCell(column), marker });

@@ -1,7 +1,8 @@
-import { CodedError, type PaymentState } from '@farhop/core';
+import { CodedError } from '@farhop/core';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { Dependencies } from '../../dependencies';
+import { UNCHARGED_STATES } from '../payments/paymentStates';
 import type { Actor } from '../support/auditRecord';
 import { writeAuditRecord } from '../support/writeAuditRecord';
 import type { CatalogSummary } from './catalogVersion';
@@ -17,8 +18,6 @@ type CatalogImport = {
   restoredVersion?: number;
 };
 
-const STATES_WITHOUT_SALE: PaymentState[] = ['created', 'declined', 'voided'];
-
 /** Top-ups combine stored and current prices, so every sale must be in one currency. */
 async function assertCurrencyCanChange(
   { db, getNow }: CatalogDependencies,
@@ -26,7 +25,7 @@ async function assertCurrencyCanChange(
   currency: string,
 ): Promise<void> {
   const [sales, openQuotes] = await Promise.all([
-    transaction.get(db.orders.where('payment.state', 'not-in', STATES_WITHOUT_SALE).limit(1)),
+    transaction.get(db.orders.where('payment.state', 'not-in', UNCHARGED_STATES).limit(1)),
     transaction.get(db.quotes.where('quote.expiresAt', '>', getNow()).limit(1)),
   ]);
   if (!sales.empty) {

@@ -10,6 +10,7 @@ import {
 import * as v from 'valibot';
 
 import { PaymentProgressSchema } from '../../db/paymentSchema';
+import { CHARGED_STATES, REFUND_STATES } from '../payments/paymentStates';
 import { AuditRecordSchema } from './auditRecord';
 
 export const PurchaseSummarySchema = v.object({
@@ -36,6 +37,10 @@ export const PurchaseSummarySchema = v.object({
   ]).entries,
 });
 export type PurchaseSummary = v.InferOutput<typeof PurchaseSummarySchema>;
+
+export function hasCompletedCapture({ state }: PurchaseSummary): boolean {
+  return CHARGED_STATES.includes(state) || REFUND_STATES.includes(state);
+}
 
 /** Support never needs the activation code, so it stays on the server. */
 const EsimSummarySchema = v.object({

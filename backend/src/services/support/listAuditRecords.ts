@@ -1,0 +1,10 @@
+import type { Dependencies } from '../../dependencies';
+import type { AuditRecord } from './auditRecord';
+
+export async function listAuditRecords(
+  { db }: Dependencies,
+  { limit }: { limit: number },
+): Promise<{ records: AuditRecord[] }> {
+  const { docs } = await db.auditRecords.orderBy('createdAt', 'desc').limit(limit).get();
+  return { records: docs.map((snapshot) => snapshot.data()) };
+}
