@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { cp, mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -17,6 +17,22 @@ async function readJson(path: string | URL) {
   return JSON.parse(await readFile(path, 'utf8'));
 }
 
+/** Copies the locked packages from the repository, because `npm ci` would contact the registry. */
+async function installLockedPackages() {
+  const { packages } = await readJson(join(outputDirectory, 'package-lock.json'));
+  const topLevelPaths = Object.keys(packages).filter(
+    (path) => path.lastIndexOf('node_modules') === 0,
+  );
+  await Promise.all(
+    topLevelPaths.map((path) =>
+      cp(new URL(`../../${path}`, import.meta.url), join(outputDirectory, path), {
+        recursive: true,
+      }),
+    ),
+  );
+  await runInOutput`npm rebuild --ignore-scripts --offline`;
+}
+
 /** Lists the functions as `firebase deploy` does. */
 async function listFunctions() {
   const manifestPath = join(outputDirectory, 'functions.json');
@@ -30,7 +46,7 @@ let endpoints: Record<string, unknown>;
 
 beforeAll(async () => {
   await buildBackend(outputDirectory);
-  await runInOutput`npm ci --offline --ignore-scripts --no-audit --no-engine-strict`;
+  await installLockedPackages();
   endpoints = await listFunctions();
 }, 180_000);
 
@@ -66,6 +82,12 @@ describe('the built directory, installed on its own', () => {
     expect(packages['node_modules/firebase-admin'].integrity).toBe(
       rootLockfile.packages['node_modules/firebase-admin'].integrity,
     );
+  });
+
+  it('locks every package that its dependencies need', { timeout: 30_000 }, async () => {
+    const { stdout } = await runInOutput`npm ls --all --json --offline --package-lock-only`;
+
+    expect(JSON.parse(stdout).problems).toBeUndefined();
   });
 
   it('installs no package of the app', () => {

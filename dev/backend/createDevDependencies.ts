@@ -41,7 +41,7 @@ export function createDevDependencies(
     settings: createDevSettings({
       webOrigin: getOrigin(config, 'web'),
       appUrlPrefix: config.servesPhone ? 'farhop://' : `${getOrigin(config, 'preview')}/`,
-      assetDirectory: join(config.directory, 'functions/assets'),
+      assetDirectory: join(config.functionsDirectory, 'assets'),
       payPalSdkOrigin: getOrigin(config, 'payPalSdk'),
     }),
     logger,

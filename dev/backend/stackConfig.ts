@@ -27,8 +27,10 @@ export const STACK_CONFIG_VARIABLE = 'FARHOP_STACK_CONFIG';
 export const StackConfigSchema = v.object({
   host: v.string(),
   portOffset: v.number(),
-  /** Holds the stack's builds, logs and data. */
+  /** Holds the stack's logs, caches and data. */
   directory: v.string(),
+  /** Holds the build of the dev entry and the pages' assets. */
+  functionsDirectory: v.string(),
   /** Whether the pages link to a phone's development build instead of the browser preview. */
   servesPhone: v.boolean(),
 });

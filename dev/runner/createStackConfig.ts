@@ -9,6 +9,8 @@ export function createStackConfig(portOffset: number, lanHost?: string): StackCo
     host: lanHost ?? '127.0.0.1',
     portOffset,
     directory: join(REPOSITORY_DIRECTORY, '.cache', `stack-${portOffset}`),
+    // The emulator ignores changes below a directory whose name starts with a dot.
+    functionsDirectory: join(REPOSITORY_DIRECTORY, 'dev/runner/dist', `stack-${portOffset}`),
     servesPhone: lanHost !== undefined,
   };
 }

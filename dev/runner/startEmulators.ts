@@ -1,5 +1,5 @@
 import { mkdir, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { join, relative } from 'node:path';
 
 import {
   getAddress,
@@ -11,7 +11,7 @@ import { type ChildProcess, startChildProcess } from './childProcess';
 import { REPOSITORY_DIRECTORY } from './paths';
 
 type EmulatorOptions = {
-  /** Whether to serve the build in `<config.directory>/functions`. */
+  /** Whether to serve the build in `config.functionsDirectory`. */
   includesFunctions: boolean;
   /** Imported at the start and exported on close. Null keeps no data. */
   dataDirectory: string | null;
@@ -68,7 +68,7 @@ async function writeCliConfig(cliConfigDirectory: string): Promise<void> {
 async function writeFirebaseConfig(config: StackConfig): Promise<void> {
   const firebaseConfig = {
     firestore: { rules: join(REPOSITORY_DIRECTORY, 'firestore.rules') },
-    functions: { source: 'functions' },
+    functions: { source: relative(config.directory, config.functionsDirectory) },
     emulators: {
       // Each integration test has its own project.
       singleProjectMode: false,

@@ -22,7 +22,7 @@ const MANIFEST = {
 
 /** Builds the dev entry and rebuilds it on change. The emulator reloads a changed build. */
 export async function watchBackend(config: StackConfig): Promise<Closable> {
-  const outputDirectory = join(config.directory, 'functions');
+  const outputDirectory = config.functionsDirectory;
   const entryPath = join(REPOSITORY_DIRECTORY, 'dev/backend/index.ts');
   const builds = await Promise.all([
     context(getFunctionsBuildOptions(entryPath, outputDirectory)),
