@@ -34,6 +34,7 @@ export async function recordCaptureOutcome(
   outcome: CaptureOutcome,
 ): Promise<StoredPurchase> {
   if (outcome.type === 'declined') {
+    dependencies.logger.info('PayPal declined a capture', { id: attempt.id, issue: outcome.issue });
     return endCaptureAttempt(dependencies, attempt, { state: 'declined', reason: 'declined' });
   }
   if (outcome.type !== 'capture') return attempt;

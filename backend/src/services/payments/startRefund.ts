@@ -7,7 +7,8 @@ import { writeEsim } from '../esims/writeEsim';
 import { applyPaymentChanges, type PaymentChanges } from './paymentStates';
 import { addIncident } from './reviewReasons';
 import { settleRefund } from './settleRefund';
-import { updatePayment, writePurchase } from './updatePayment';
+import { updatePayment } from './updatePayment';
+import { writePayment } from './writePayment';
 
 /** Refunds the payment if it is still in one of `expectedStates`. Nothing is delivered after. */
 export async function refundInStates(
@@ -62,12 +63,19 @@ export async function cancelDeliveredEsim(
 
   const now = dependencies.getNow();
   writeEsim(dependencies, transaction, { ...esim, cancelledAt: esim.cancelledAt ?? now });
-  for (const topUp of appliedTopUps.docs.map((document) => document.data())) {
+  for (const document of appliedTopUps.docs) {
+    const topUp = document.data();
     // After a chargeback, an automatic refund of the top-ups could reward fraud.
     const changes: PaymentChanges =
       reason === 'refundedAtPayPal'
         ? { incidents: addIncident(topUp.payment, 'orderRefunded') }
         : { state: 'refunding', reason };
-    writePurchase(dependencies, transaction, applyPaymentChanges(topUp, changes, now), 'fulfilled');
+    const { payment } = applyPaymentChanges(topUp, changes, now);
+    writePayment(
+      dependencies,
+      transaction,
+      { purchase: topUp, updateTime: document.updateTime },
+      payment,
+    );
   }
 }

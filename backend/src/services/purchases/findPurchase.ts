@@ -1,25 +1,34 @@
 import { CodedError, type PurchaseKey } from '@farhop/core';
-import type { Transaction } from 'firebase-admin/firestore';
+import type { Timestamp } from 'firebase-admin/firestore';
 
 import type { StoredPurchase } from '../../db/purchaseCollections';
 import type { Dependencies } from '../../dependencies';
 
+/** A purchase with the time of its document's last write. */
+export type PurchaseVersion = { purchase: StoredPurchase; updateTime: Timestamp };
+
 export async function findPurchase(
   { db }: Dependencies,
   { kind, id }: PurchaseKey,
-  transaction?: Transaction,
 ): Promise<StoredPurchase | null> {
-  const reference = db.purchases[kind].doc(id);
-  const snapshot = await (transaction ? transaction.get(reference) : reference.get());
-  return snapshot.data() ?? null;
+  return (await db.purchases[kind].doc(id).get()).data() ?? null;
+}
+
+export async function requirePurchaseVersion(
+  { db }: Dependencies,
+  { kind, id }: PurchaseKey,
+): Promise<PurchaseVersion> {
+  const snapshot = await db.purchases[kind].doc(id).get();
+  const purchase = snapshot.data();
+  if (!purchase || !snapshot.updateTime) {
+    throw new CodedError('notFound', `${kind} ${id} does not exist`);
+  }
+  return { purchase, updateTime: snapshot.updateTime };
 }
 
 export async function requirePurchase(
   dependencies: Dependencies,
   key: PurchaseKey,
-  transaction?: Transaction,
 ): Promise<StoredPurchase> {
-  const purchase = await findPurchase(dependencies, key, transaction);
-  if (!purchase) throw new CodedError('notFound', `${key.kind} ${key.id} does not exist`);
-  return purchase;
+  return (await requirePurchaseVersion(dependencies, key)).purchase;
 }

@@ -1,0 +1,178 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Caller } from '@farhop/backend/src/functions/caller';
+import type { PaymentMethod } from '@farhop/backend/src/integrations/paypal/payPalClient';
+import { redeemToken } from '@farhop/backend/src/services/access/redeemToken';
+import { capturePayment } from '@farhop/backend/src/services/payments/capturePayment';
+import { createPayPalOrder } from '@farhop/backend/src/services/payments/createPayPalOrder';
+import { formatCustomId } from '@farhop/backend/src/services/payments/customId';
+import { fulfillPayment } from '@farhop/backend/src/services/payments/fulfillPayment';
+import { handlePayPalWebhook } from '@farhop/backend/src/services/payments/handlePayPalWebhook';
+import { runPaymentJob } from '@farhop/backend/src/services/payments/runPaymentJob';
+import { createOrder } from '@farhop/backend/src/services/purchases/createOrder';
+import { createTopUp } from '@farhop/backend/src/services/purchases/createTopUp';
+import { requirePurchase } from '@farhop/backend/src/services/purchases/findPurchase';
+import { createQuote } from '@farhop/backend/src/services/quotes/createQuote';
+import { createTopUpQuote } from '@farhop/backend/src/services/quotes/createTopUpQuote';
+import {
+  type ApiRequest,
+  type Locale,
+  MINUTE_MS,
+  type PurchaseKey,
+  type Quote,
+} from '@farhop/core';
+
+import { TEST_CARDS } from '../../dev/backend/paypal/testCards';
+import type { TestBackend } from './createTestBackend';
+import { TEST_PLAN } from './testCatalog';
+
+export const TEST_LOCALE: Locale = { language: 'en', countryCode: 'GB' };
+
+/** What a phone knows about an order or a top-up that it has opened. */
+export type Checkout = PurchaseKey & {
+  customId: string;
+  checkoutKey: string;
+  esimId: string;
+  quote: Quote;
+  caller: Caller;
+};
+
+export type TestCardName = keyof typeof TEST_CARDS;
+export type TopUpRequest = Partial<Omit<ApiRequest<'createTopUpQuote'>, 'esimId'>>;
+
+export function createTestCaller(esimIds: string[] = []): Caller {
+  return { uid: randomUUID(), esimIds, isOperator: false };
+}
+
+export function getCheckoutKey(checkoutUrl: string) {
+  return checkoutUrl.slice(checkoutUrl.lastIndexOf('/') + 1);
+}
+
+function buildCheckout(
+  quote: Quote,
+  checkoutUrl: string,
+  esimId: string,
+  caller: Caller,
+): Checkout {
+  const key = { kind: quote.kind, id: quote.id };
+  const checkoutKey = getCheckoutKey(checkoutUrl);
+  return { ...key, customId: formatCustomId(key), checkoutKey, esimId, quote, caller };
+}
+
+/** Each step of a purchase on its own, so that a test can repeat, reorder or omit it. */
+export function createPurchaseSteps({ dependencies, payPal, clock }: TestBackend) {
+  /** The checkout's `caller` has redeemed the order's token. */
+  async function openOrder({
+    plan = TEST_PLAN,
+    email = `${randomUUID()}@example.com`,
+  }: { plan?: ApiRequest<'createQuote'>; email?: string } = {}) {
+    const caller = createTestCaller();
+    const quote = await createQuote(dependencies, caller, plan);
+    const request = { quoteId: quote.id, email, locale: TEST_LOCALE };
+    const { esimId, accessToken, checkoutUrl } = await createOrder(dependencies, caller, request);
+    await redeemToken(dependencies, caller, { accessToken });
+    const holder = { ...caller, esimIds: [esimId] };
+    return { ...buildCheckout(quote, checkoutUrl, esimId, holder), accessToken, email };
+  }
+
+  async function openTopUp(
+    { esimId, caller }: Pick<Checkout, 'esimId' | 'caller'>,
+    additions: TopUpRequest,
+  ) {
+    const request = { esimId, addGb: 0, addDays: 0, addStops: [], ...additions };
+    const quote = await createTopUpQuote(dependencies, caller, request);
+    const { checkoutUrl } = await createTopUp(dependencies, caller, {
+      quoteId: quote.id,
+      locale: TEST_LOCALE,
+    });
+    return buildCheckout(quote, checkoutUrl, esimId, caller);
+  }
+
+  /** Another phone that has opened a link to the same eSIM. */
+  async function addHolder({ esimId, accessToken }: { esimId: string; accessToken: string }) {
+    const caller = createTestCaller([esimId]);
+    await redeemToken(dependencies, caller, { accessToken });
+    return { esimId, caller };
+  }
+
+  /** Returns the id of the approved PayPal order. */
+  async function approve(
+    { checkoutKey }: Checkout,
+    cardName: TestCardName = 'success',
+    paymentMethod: PaymentMethod = 'card',
+  ) {
+    const { payPalOrderId, purchase } = await createPayPalOrder(dependencies, {
+      checkoutKey,
+      paymentMethod,
+    });
+    if (!payPalOrderId) throw new Error(`The payment is ${purchase.payment.state}, not payable`);
+    const cardNumber = TEST_CARDS[cardName].number;
+    payPal.approveOrder(
+      payPalOrderId,
+      paymentMethod === 'card' ? { cardNumber } : { wallet: paymentMethod },
+    );
+    return payPalOrderId;
+  }
+
+  async function capture({ checkoutKey }: Checkout, payPalOrderId?: string) {
+    return (await capturePayment(dependencies, { checkoutKey, payPalOrderId })).payment;
+  }
+
+  async function pay(checkout: Checkout, cardName?: TestCardName) {
+    return capture(checkout, await approve(checkout, cardName));
+  }
+
+  async function deliverWebhooks({ customId }: Checkout, eventType?: string) {
+    for (const webhook of payPal.takeWebhooks({ customId, eventType })) {
+      await handlePayPalWebhook(dependencies, webhook);
+    }
+  }
+
+  async function runTrigger(key: PurchaseKey) {
+    await fulfillPayment(dependencies, await requirePurchase(dependencies, key));
+  }
+
+  /** Pays, delivers the webhooks and makes the first provisioning attempt. */
+  async function complete<Opened extends Checkout>(checkout: Opened) {
+    await pay(checkout);
+    await deliverWebhooks(checkout);
+    await runTrigger(checkout);
+    return checkout;
+  }
+
+  /** Runs the payment job once a minute. */
+  async function runJobForMinutes(minuteCount: number) {
+    for (let minuteIndex = 0; minuteIndex < minuteCount; minuteIndex++) {
+      await runJobAfter(MINUTE_MS);
+    }
+  }
+
+  async function runJobAfter(durationMs: number) {
+    clock.advance(durationMs);
+    await runPaymentJob(dependencies);
+  }
+
+  async function readPayment(key: PurchaseKey) {
+    return (await requirePurchase(dependencies, key)).payment;
+  }
+
+  async function readEsim({ esimId }: { esimId: string }) {
+    return (await dependencies.db.esims.doc(esimId).get()).data();
+  }
+
+  return {
+    openOrder,
+    openTopUp,
+    addHolder,
+    approve,
+    capture,
+    pay,
+    deliverWebhooks,
+    runTrigger,
+    complete,
+    runJobForMinutes,
+    runJobAfter,
+    readPayment,
+    readEsim,
+  };
+}
