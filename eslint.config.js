@@ -3,7 +3,7 @@ import jsxA11y from 'eslint-plugin-jsx-a11y';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescriptEslint from 'typescript-eslint';
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'mobile/test/**', 'test/**'];
+const TEST_FILES = ['**/*.test{,.ios,.android}.{ts,tsx}', 'mobile/test/**', 'test/**'];
 
 const DEV_IMPORTS = ['@farhop/dev-*', '**/dev/**'];
 const TEST_IMPORTS = ['**/test/**'];
@@ -15,7 +15,7 @@ function forbidImports(files, group) {
   const message = 'This import breaks the layer order described in docs/architecture.md.';
   return {
     files,
-    ignores: ['**/*.test.{ts,tsx}', 'mobile/test/**'],
+    ignores: ['**/*.test{,.ios,.android}.{ts,tsx}', 'mobile/test/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
   };
 }
@@ -56,6 +56,11 @@ export default defineConfig(
     rules: {
       '@typescript-eslint/array-type': ['error', { default: 'array' }],
       '@typescript-eslint/consistent-type-assertions': ['error', { assertionStyle: 'never' }],
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
+      '@typescript-eslint/no-namespace': ['error', { allowDeclarations: true }],
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/no-unused-vars': [
         'error',

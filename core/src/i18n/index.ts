@@ -1,3 +1,4 @@
 export * from './formatter';
 export * from './languages';
 export * from './localizer';
+export * from './resolveLocale';

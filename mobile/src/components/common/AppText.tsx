@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import { type ColorName, type TextVariant, useTextStyle } from '../../theme';
+
+type Props = TextProps & { variant?: TextVariant; color?: ColorName; isCentered?: boolean };
+
+export default function AppText({
+  variant = 'body',
+  color,
+  isCentered,
+  style,
+  ...props
+}: Props): ReactElement {
+  const textStyle = useTextStyle(variant, color);
+  return <Text {...props} style={[styles.text, textStyle, isCentered && styles.centered, style]} />;
+}
+
+const styles = StyleSheet.create({
+  // Lets text inside a row wrap instead of pushing its siblings off the screen.
+  text: { flexShrink: 1 },
+  centered: { textAlign: 'center' },
+});

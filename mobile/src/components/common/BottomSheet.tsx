@@ -1,0 +1,79 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createUseStyles, radii, spacing } from '../../theme';
+import AppText from './AppText';
+import Icon from './Icon';
+import Row from './Row';
+import Touchable from './Touchable';
+
+type Props = { title: string; isVisible: boolean; onClose: () => void; children: ReactNode };
+
+export default function BottomSheet({ title, isVisible, onClose, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Modal
+      aria-label={title}
+      visible={isVisible}
+      onRequestClose={onClose}
+      animationType="fade"
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={[styles.dismissArea, { minHeight: insets.top + spacing.xl }]}
+        />
+        <View style={styles.sheet} onAccessibilityEscape={onClose}>
+          <Row style={styles.header}>
+            <AppText role="heading" variant="title" style={styles.title}>
+              {title}
+            </AppText>
+            <Touchable label={t('common.close')} onPress={onClose} style={styles.closeButton}>
+              <Icon name="close" size={22} color="mutedText" />
+            </Touchable>
+          </Row>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              styles.content,
+              { paddingBottom: insets.bottom + spacing.gutter },
+            ]}
+          >
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createUseStyles((colors) => ({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  dismissArea: { flex: 1 },
+  sheet: {
+    flexShrink: 1,
+    borderTopStartRadius: radii.sheet,
+    borderTopEndRadius: radii.sheet,
+    backgroundColor: colors.card,
+  },
+  header: {
+    paddingStart: spacing.gutter,
+    paddingEnd: spacing.sm,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+  },
+  title: { flex: 1 },
+  closeButton: { alignItems: 'center' },
+  content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+}));

@@ -1,0 +1,40 @@
+import type { Esim, Localizer } from '@farhop/core';
+
+import type { AppConfig } from './appConfig';
+import type { Backend } from './backend/backend';
+
+export type SecureStorage = {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+};
+
+export type PaymentBrowser = {
+  /** Resolves when the page is closed. That says nothing about the payment's outcome. */
+  open: (checkoutUrl: string) => Promise<void>;
+};
+
+export type EsimSupport = 'supported' | 'unsupported' | 'unknown';
+
+export type EsimInstaller = {
+  getSupport: () => Promise<EsimSupport>;
+  install: (qrPayload: string) => Promise<void>;
+};
+
+export type WidgetPublisher = {
+  publish: (esim: Esim | null, localizer: Localizer) => Promise<void>;
+};
+
+export type CrashReporter = { reportError: (error: unknown) => void };
+
+/** What an entry point passes to `App`. */
+export type Services = {
+  config: AppConfig;
+  /** Asynchronous, so that the first paint does not wait for the Firebase SDK to be evaluated. */
+  loadBackend: () => Promise<Backend>;
+  secureStorage: SecureStorage;
+  paymentBrowser: PaymentBrowser;
+  esimInstaller: EsimInstaller;
+  widgetPublisher: WidgetPublisher;
+  crashReporter: CrashReporter;
+};

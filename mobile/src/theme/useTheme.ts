@@ -1,0 +1,25 @@
+import { StyleSheet, type TextStyle, useColorScheme } from 'react-native';
+
+import { type ColorName, type Colors, darkColors, lightColors } from './colors';
+import { fontFamilies } from './fonts';
+import { type TextVariant, typography } from './typography';
+
+export function useColors(): Colors {
+  return useColorScheme() === 'dark' ? darkColors : lightColors;
+}
+
+export function useTextStyle(variant: TextVariant, color: ColorName = 'text'): TextStyle {
+  const { fontRole, fontSize, lineHeight } = typography[variant];
+  return { fontFamily: fontFamilies[fontRole], fontSize, lineHeight, color: useColors()[color] };
+}
+
+/** Returns a hook that yields the style sheet for the system's color scheme. */
+export function createUseStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (colors: Colors) => Styles,
+): () => Styles {
+  const lightStyles = StyleSheet.create(buildStyles(lightColors));
+  const darkStyles = StyleSheet.create(buildStyles(darkColors));
+  return function useStyles() {
+    return useColorScheme() === 'dark' ? darkStyles : lightStyles;
+  };
+}

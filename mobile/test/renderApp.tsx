@@ -1,0 +1,34 @@
+import { onlineManager } from '@tanstack/react-query';
+import { cleanup, renderAsync } from '@testing-library/react-native';
+
+import AppProviders from '../src/context/AppProviders';
+import { useChosenEsimId } from '../src/lib/esims/linkedEsims';
+import { loadAppState } from '../src/lib/loadAppState';
+import { queryClient } from '../src/lib/queryClient';
+import type { Services } from '../src/lib/services';
+import type { StackRoute } from '../src/navigation/homeState';
+import RootNavigator from '../src/navigation/RootNavigator';
+
+// Garbage collection timers would keep the Jest worker alive.
+const { queries, mutations } = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: { ...queries, gcTime: Infinity, retryDelay: 0 },
+  mutations: { ...mutations, gcTime: Infinity },
+});
+
+afterEach(() => {
+  cleanup();
+  queryClient.clear();
+  onlineManager.setOnline(true);
+  useChosenEsimId.setState(null, true);
+});
+
+/** Loads the stored state and renders the real navigator with `routes` as its stack. */
+export async function renderStack(services: Services, ...routes: StackRoute[]) {
+  await loadAppState(services);
+  await renderAsync(
+    <AppProviders services={services}>
+      <RootNavigator initialState={{ index: routes.length - 1, routes }} />
+    </AppProviders>,
+  );
+}
