@@ -78,7 +78,7 @@ describe('parseEnvironment', () => {
   it('uses the default for an empty period', () => {
     const environment = parseEnvironment({ ...VALID_VALUES, CANCELLATION_PERIOD_DAYS: '' });
 
-    expect(environment.CANCELLATION_PERIOD_DAYS).toBe(14);
+    expect(environment.CANCELLATION_PERIOD_DAYS).toBe(30);
   });
 });
 

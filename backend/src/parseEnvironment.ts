@@ -65,7 +65,7 @@ const settingEntries = {
       'must be comma-separated SHA-256 fingerprints',
     ),
   ),
-  CANCELLATION_PERIOD_DAYS: createDaysSchema(14),
+  CANCELLATION_PERIOD_DAYS: createDaysSchema(30),
   EMAIL_RETENTION_DAYS: createDaysSchema(90),
 };
 

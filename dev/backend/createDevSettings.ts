@@ -30,7 +30,7 @@ export function createDevSettings({ payPalSdkOrigin, ...settings }: DevSettingsI
       androidCertificateFingerprints: [Array<string>(32).fill('AB').join(':')],
     },
     carrierCallbackSecret: FAKE_CARRIER_CALLBACK_SECRET,
-    cancellationPeriodDays: 14,
+    cancellationPeriodDays: 30,
     emailRetentionDays: 90,
   };
 }

@@ -25,7 +25,7 @@ describe('startChildProcess', () => {
     );
   });
 
-  it('stops a descendant that ignores SIGINT', async () => {
+  it('stops a descendant that outlives the process', async () => {
     const logPath = join(tmpdir(), `farhop-child-${process.pid}.log`);
     const child = startScript('sleep 100 & echo ready $!; wait', logPath);
     await child.ready;

@@ -6,7 +6,7 @@ import { stripVTControlCharacters } from 'node:util';
 
 import type { Closable } from '../backend/listen';
 
-const STOP_TIMEOUT_MS = 30_000;
+const STOP_TIMEOUT_MS = 15_000;
 const RECENT_LINE_COUNT = 20;
 
 type ChildProcessOptions = {
@@ -58,21 +58,25 @@ export function startChildProcess(options: ChildProcessOptions): ChildProcess {
     }
   });
 
-  function signalProcessGroup(signal: NodeJS.Signals): void {
+  function killProcessGroup(): void {
     try {
-      if (child.pid) process.kill(-child.pid, signal);
+      if (child.pid) process.kill(-child.pid, 'SIGKILL');
     } catch {
       // No process of the group is left.
     }
   }
 
   async function close(): Promise<void> {
-    signalProcessGroup('SIGINT');
-    const timer = setTimeout(() => signalProcessGroup('SIGKILL'), STOP_TIMEOUT_MS);
+    child.kill('SIGINT');
+    const timers = [
+      // A second SIGINT makes the Firebase CLI stop waiting and end Java, which has its own group.
+      setTimeout(() => child.kill('SIGINT'), STOP_TIMEOUT_MS),
+      setTimeout(killProcessGroup, 2 * STOP_TIMEOUT_MS),
+    ];
     await exited;
-    clearTimeout(timer);
+    timers.forEach(clearTimeout);
     // Descendants can outlive the child.
-    signalProcessGroup('SIGKILL');
+    killProcessGroup();
   }
 
   return { ready, exited, close };

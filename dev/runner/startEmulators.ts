@@ -17,8 +17,8 @@ type EmulatorOptions = {
   dataDirectory: string | null;
 };
 
-/** What the functions log, and the emulator's errors. */
-const PRINT_PATTERN = /^>|⬢ {2}functions|Error/;
+/** What the functions log above debug level, and the emulator's errors. */
+const PRINT_PATTERN = /^>(?!.*"severity":"DEBUG")|⬢ {2}functions|Error/;
 
 export async function startEmulators(
   config: StackConfig,

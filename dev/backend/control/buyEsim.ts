@@ -5,6 +5,7 @@ import { getCatalog } from '@farhop/backend/src/services/catalog/getCatalog';
 import { createOrder } from '@farhop/backend/src/services/purchases/createOrder';
 import { createQuote } from '@farhop/backend/src/services/quotes/createQuote';
 import {
+  type ApiResponse,
   buildOrderLink,
   CountryCodeSchema,
   DataGbSchema,
@@ -31,6 +32,7 @@ export const PurchaseRequestSchema = v.object({
   days: v.optional(DaysSchema, DEFAULT_DAYS),
   locale: v.optional(LocaleSchema, { language: 'en', countryCode: 'GB' }),
 });
+type PurchaseRequest = v.InferOutput<typeof PurchaseRequestSchema>;
 
 export type BoughtEsim = {
   esim: Esim;
@@ -42,11 +44,11 @@ export type BoughtEsim = {
   appLink: string;
 };
 
-/** Buys the first network of each country. The running functions confirm and deliver it. */
-export async function buyEsim(
-  { config, dependencies, standIns }: ControlContext,
-  { email, locale, countryCodes, dataGb, days }: v.InferOutput<typeof PurchaseRequestSchema>,
-): Promise<BoughtEsim> {
+/** Orders the first network of each country. */
+export async function createUnpaidOrder(
+  { dependencies }: ControlContext,
+  { email, locale, countryCodes, dataGb, days }: PurchaseRequest,
+): Promise<ApiResponse<'createOrder'>> {
   const { countries } = await getCatalog(dependencies);
   const stops = countryCodes.map((countryCode) => {
     const networks = countries.find((country) => country.code === countryCode)?.networks ?? [];
@@ -55,12 +57,21 @@ export async function buyEsim(
 
   const caller = { uid: randomUUID(), esimIds: [], isOperator: false };
   const quote = await createQuote(dependencies, caller, { stops, dataGb, days });
-  const order = await createOrder(dependencies, caller, { quoteId: quote.id, email, locale });
+  return createOrder(dependencies, caller, { quoteId: quote.id, email, locale });
+}
+
+/** Orders and pays. The running functions confirm the payment and deliver the eSIM. */
+export async function buyEsim(
+  context: ControlContext,
+  request: PurchaseRequest,
+): Promise<BoughtEsim> {
+  const { config, dependencies, standIns } = context;
+  const order = await createUnpaidOrder(context, request);
   await payByCard(dependencies, standIns.payPal, order.checkoutUrl);
 
   return {
     esim: await waitForEsim(dependencies, order.esimId),
-    email,
+    email: request.email,
     accessToken: order.accessToken,
     orderLink: buildOrderLink(dependencies.settings.webOrigin, order.accessToken),
     appLink: buildOrderLink(getOrigin(config, 'preview'), order.accessToken),

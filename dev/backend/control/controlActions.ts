@@ -2,7 +2,7 @@ import { revokeAccessTokens } from '@farhop/backend/src/services/access/revokeAc
 import { CountryCodeSchema, IdSchema } from '@farhop/core';
 import * as v from 'valibot';
 
-import { buyEsim, PurchaseRequestSchema } from './buyEsim';
+import { buyEsim, createUnpaidOrder, PurchaseRequestSchema } from './buyEsim';
 import type { ControlContext } from './controlContext';
 import {
   CARRIER_METHODS,
@@ -33,6 +33,9 @@ export function createControlActions(context: ControlContext, downServices: Set<
   }
 
   return {
+    createUnpaidOrder: defineAction(PurchaseRequestSchema, (request) =>
+      createUnpaidOrder(context, request),
+    ),
     buyEsim: defineAction(PurchaseRequestSchema, (request) => buyEsim(context, request)),
     install: defineAction(v.object({ esimId: IdSchema }), ({ esimId }) =>
       changeEsim(esimId, () => carrier.provider.install(esimId)),

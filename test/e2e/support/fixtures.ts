@@ -6,8 +6,8 @@ import { Firestore } from 'firebase-admin/firestore';
 import type { BoughtEsim } from '../../../dev/backend/control/buyEsim';
 import type { ControlActions } from '../../../dev/backend/control/controlActions';
 import type { StackInfo } from '../../../dev/backend/control/startControlServer';
-import { blockOutsideRequests } from './blockOutsideRequests';
 import { fetchStackInfo, runControlAction } from './controlClient';
+import { isolateContext } from './isolateContext';
 
 type Email = ReturnType<ControlActions['listEmails']>[number];
 
@@ -47,7 +47,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   },
 
   context: async ({ context, blockedUrls }, use) => {
-    await blockOutsideRequests(context, blockedUrls);
+    await isolateContext(context, blockedUrls);
     await use(context);
   },
 
@@ -56,7 +56,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     await use(async () => {
       const context = await browser.newContext();
       contexts.push(context);
-      await blockOutsideRequests(context, blockedUrls);
+      await isolateContext(context, blockedUrls);
       return context.newPage();
     });
     await Promise.all(contexts.map((context) => context.close()));

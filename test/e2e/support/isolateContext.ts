@@ -5,9 +5,11 @@ function isOutsideUrl({ protocol, hostname }: URL) {
 }
 
 /** Aborts each request that is not to loopback, and adds its URL to `blockedUrls`. */
-export async function blockOutsideRequests(context: BrowserContext, blockedUrls: string[]) {
+export async function isolateContext(context: BrowserContext, blockedUrls: string[]) {
   await context.route(isOutsideUrl, (route) => {
     blockedUrls.push(route.request().url());
     return route.abort();
   });
+  // Against Expo's dev server, a saved file would otherwise reload the page during a test.
+  await context.routeWebSocket(/\/(hot|message)(\?|$)/, () => {});
 }
