@@ -8,7 +8,10 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'unit',
-          include: ['{core,backend,dev/backend,dev/runner}/**/*.test.{ts,tsx}'],
+          include: [
+            '{core,backend,dev/backend,dev/runner}/**/*.test.{ts,tsx}',
+            'test/native/*.test.ts',
+          ],
         },
       },
       {

@@ -1,12 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { type Language, LANGUAGES } from '@farhop/core';
+import { LANGUAGES } from '@farhop/core';
 import type english from '@farhop/core/locales/en.json';
 import { XML } from 'expo/config-plugins';
 
 export type WidgetStringKey = keyof typeof english.widgets;
-type Translation = { language: Language; translate: (key: WidgetStringKey) => string };
+type Translation = { language: string; translate: (key: WidgetStringKey) => string };
 
 export const SOURCE_LANGUAGE = 'en';
 

@@ -8,6 +8,7 @@ import {
   IOSConfig,
   withDangerousMod,
   withXcodeProject,
+  type XcodeProject,
 } from 'expo/config-plugins';
 
 import { ANDROID_WIDGET_NAMES } from '../src/widgets/widgetNames';
@@ -17,16 +18,6 @@ import {
   type WidgetStringKey,
   writeAndroidStrings,
 } from './nativeStrings';
-
-/** The parts of the untyped `xcode` package that are used here. */
-type XcodeFile = { lastKnownFileType?: string };
-type XcodeProject = {
-  findTargetKey: (name: string) => string | null;
-  addBuildPhase: (filePaths: string[], type: string, name: string, targetKey: string) => void;
-  addToPbxFileReferenceSection: (file: XcodeFile) => void;
-  addToPbxBuildFileSection: (file: XcodeFile) => void;
-  addToPbxResourcesBuildPhase: (file: XcodeFile) => void;
-};
 
 const IOS_TARGET_NAME = 'ExpoWidgetsTarget';
 const CATALOG_FILE_NAME = 'Localizable.xcstrings';
@@ -60,7 +51,7 @@ function addCatalogToTarget(project: XcodeProject): void {
     targetUuid,
     groupName: IOS_TARGET_NAME,
     filepath: CATALOG_FILE_NAME,
-    addFileToProject({ file }: { file: XcodeFile }) {
+    addFileToProject({ file }) {
       file.lastKnownFileType = 'text.json.xcstrings';
       // expo-widgets creates its target without a resources phase.
       project.addBuildPhase([], 'PBXResourcesBuildPhase', 'Resources', targetUuid);

@@ -76,6 +76,8 @@ function Text({ node }: Props): ReactElement {
   const style: CSSProperties = {
     fontFamily: font?.weight === 'bold' ? 'Inter_700Bold' : 'Inter_400Regular',
     fontSize: font?.size,
+
+    flexShrink: findModifier(node, 'layoutPriority')?.priority === 1 ? 0 : 1,
     letterSpacing: '-0.03em',
     color: findColor(node, 'foregroundStyle'),
     textAlign:

@@ -16,6 +16,8 @@ export const WIDGET_SIZES = {
   medium: { width: 338, height: 158 },
 };
 
+const ANDROID_LANDSCAPE_SIZE = { width: 220, height: 112 };
+
 const IOS_FRAMES: Record<IosFamily, { width: number; height: number; padding: number }> = {
   systemSmall: { ...WIDGET_SIZES.small, padding: 16 },
   systemMedium: { ...WIDGET_SIZES.medium, padding: 16 },
@@ -39,7 +41,7 @@ export function AndroidWidget(props: ComponentProps<typeof AndroidEsimWidget>): 
 }
 
 export function AndroidRow(props: RowProps): ReactElement[] {
-  return Object.values(WIDGET_SIZES).flatMap((size) =>
+  return [...Object.values(WIDGET_SIZES), ANDROID_LANDSCAPE_SIZE].flatMap((size) =>
     WIDGET_STYLES.map((style) => (
       <AndroidWidget key={`${size.width}${style}`} {...props} {...size} widgetStyle={style} />
     )),

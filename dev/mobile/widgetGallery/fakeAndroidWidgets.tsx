@@ -20,7 +20,7 @@ function convertBox(style: FlexWidgetStyle = {}): CSSProperties {
     width: convertLength(style.width),
     height: convertLength(style.height),
     maxWidth: '100%',
-    padding: style.padding,
+    padding: style.padding ?? `${style.paddingVertical ?? 0}px ${style.paddingHorizontal ?? 0}px`,
     borderRadius: style.borderRadius,
     backgroundColor: style.backgroundColor,
   };

@@ -10,6 +10,7 @@ const ModifierSchema = v.object({
   height: optionalNumber,
   size: optionalNumber,
   limit: optionalNumber,
+  priority: optionalNumber,
   x: optionalNumber,
   weight: optionalString,
   alignment: optionalString,

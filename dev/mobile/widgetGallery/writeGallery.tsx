@@ -65,7 +65,7 @@ async function writeGallery(): Promise<void> {
   try {
     const page = await browser.newPage({
       deviceScaleFactor: 2,
-      viewport: { width: 1400, height: 900 },
+      viewport: { width: 1700, height: 900 },
     });
     for (const colorScheme of ['light', 'dark'] as const) {
       const sheets = {

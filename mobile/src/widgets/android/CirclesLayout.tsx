@@ -15,7 +15,6 @@ type Props = { context: WidgetContext; usage: WidgetUsage };
 type RingProps = { context: WidgetContext; meter: WidgetMeter; diameter: number };
 
 const RING_GAP = 8;
-const SMALL_HEADER_HEIGHT = 44;
 const MIN_DIAMETER_FOR_FULL_CAPTION = 80;
 
 function Ring({ context, meter, diameter }: RingProps): ReactElement {
@@ -40,9 +39,10 @@ function Ring({ context, meter, diameter }: RingProps): ReactElement {
 export default function CirclesLayout({ context, usage }: Props): ReactElement {
   const { entry, isSmall, contentWidth, contentHeight } = context;
   const size = { width: contentWidth, height: contentHeight };
+  const headerHeight = context.isLow ? 26 : 44;
   const diameter = Math.floor(
     isSmall
-      ? Math.min((contentWidth - RING_GAP) / 2, contentHeight - SMALL_HEADER_HEIGHT)
+      ? Math.min((contentWidth - RING_GAP) / 2, contentHeight - headerHeight)
       : Math.min(contentWidth * 0.29, contentHeight),
   );
   const rings = (

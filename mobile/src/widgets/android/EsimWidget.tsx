@@ -23,7 +23,7 @@ type Props = {
 
 /** Widgets can be resized, so the width decides the layout. */
 const MIN_MEDIUM_WIDTH = 270;
-const MIN_HEIGHT_FOR_FULL_PADDING = 150;
+const MIN_FULL_HEIGHT = 146;
 
 function NoEsimLayout({ context }: { context: WidgetContext }): ReactElement {
   const { entry, contentWidth, contentHeight } = context;
@@ -47,14 +47,16 @@ export default function EsimWidget({
   width,
   height,
 }: Props): ReactElement {
-  const padding = height < MIN_HEIGHT_FOR_FULL_PADDING ? spacing.sm : spacing.lg;
+  const isLow = height < MIN_FULL_HEIGHT;
+  const paddingVertical = isLow ? spacing.sm : spacing.lg;
   const palette = WIDGET_PALETTES[colorScheme];
   const context = {
     entry,
     palette,
     isSmall: width < MIN_MEDIUM_WIDTH,
-    contentWidth: width - 2 * padding,
-    contentHeight: height - 2 * padding,
+    isLow,
+    contentWidth: width - 2 * spacing.lg,
+    contentHeight: height - 2 * paddingVertical,
   };
   const UsageLayout = widgetStyle === 'circles' ? CirclesLayout : BarsLayout;
 
@@ -66,7 +68,8 @@ export default function EsimWidget({
       style={{
         width: 'match_parent',
         height: 'match_parent',
-        padding,
+        paddingVertical,
+        paddingHorizontal: spacing.lg,
         borderRadius: radii.card,
         backgroundColor: palette.background,
       }}

@@ -7,6 +7,8 @@ export type WidgetContext = {
   entry: WidgetEntry;
   palette: WidgetPalette;
   isSmall: boolean;
+  /** Too low for a header of two lines, as on a home screen in landscape. */
+  isLow: boolean;
   contentWidth: number;
   contentHeight: number;
 };

@@ -17,6 +17,7 @@ import {
   foregroundStyle,
   frame,
   gaugeStyle,
+  layoutPriority,
   lineLimit,
   minimumScaleFactor,
   multilineTextAlignment,
@@ -87,6 +88,7 @@ export function EsimWidget(
     const textModifiers = [
       font({ size, weight, design: 'rounded' }),
       foregroundStyle(palette[isLockScreen ? 'neutral' : tone]),
+      layoutPriority(text === entry.status ? 1 : 0),
       lineLimit(maxLineCount),
       minimumScaleFactor(0.7),
       multilineTextAlignment(start),
@@ -222,7 +224,7 @@ export function EsimWidget(
   }
 
   const rootModifiers = [
-    // The tree crosses a JSON-like bridge, so a large number stands for infinity.
+    // A finite maximum fills the widget too, and unlike Infinity it can be serialised.
     frame({ maxWidth: 10000, maxHeight: 10000, alignment: start }),
     containerBackground(isLockScreen ? 'clear' : palette.background, 'widget'),
     widgetURL(entry.url),
