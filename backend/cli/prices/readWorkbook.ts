@@ -1,30 +1,17 @@
-import { unzipSync } from 'fflate';
 import readXlsxFile, { type Sheet } from 'read-excel-file/node';
 
+import { assertWorkbookSize } from './assertWorkbookSize';
 import type { Cell } from './cell';
 import { findHeader, listMissingFields } from './findHeader';
-import { createFileError } from './priceFileError';
+import { createFileError, PriceFileError } from './priceFileError';
 
-const MAX_UNPACKED_MB = 20;
-
-/** Reads the sizes from the archive's directory and unpacks nothing. */
-function measureUnpackedBytes(bytes: Buffer): number {
-  let byteCount = 0;
-  unzipSync(bytes, {
-    filter: ({ originalSize }) => {
-      byteCount += originalSize;
-      return false;
-    },
-  });
-  return byteCount;
-}
-
-async function readSheets(bytes: Buffer): Promise<Sheet[] | 'tooLarge' | 'unreadable'> {
+async function readSheets(bytes: Buffer): Promise<Sheet[]> {
   try {
-    if (measureUnpackedBytes(bytes) > MAX_UNPACKED_MB * 1e6) return 'tooLarge';
+    assertWorkbookSize(bytes);
     return await readXlsxFile(bytes);
-  } catch {
-    return 'unreadable';
+  } catch (error) {
+    if (error instanceof PriceFileError) throw error;
+    throw createFileError('the file is not a readable workbook: save it as .xlsx or "CSV UTF-8"');
   }
 }
 
@@ -50,15 +37,6 @@ export async function readWorkbook(
   sheetName: string | undefined,
 ): Promise<{ rows: Cell[][]; notes: string[] }> {
   const sheets = await readSheets(bytes);
-  if (sheets === 'tooLarge') {
-    throw createFileError(
-      `the workbook unpacks to over ${MAX_UNPACKED_MB} MB: save the price sheet on its own`,
-    );
-  }
-  if (sheets === 'unreadable') {
-    throw createFileError('the file is not a readable workbook: save it as .xlsx or "CSV UTF-8"');
-  }
-
   const selectedSheet = selectSheet(sheets, sheetName);
   if (!selectedSheet) {
     throw createFileError(`no such sheet: the workbook has ${formatSheetNames(sheets)}`);

@@ -210,6 +210,13 @@ describe('limits', () => {
     ]);
   });
 
+  it('refuses a sheet with a stray value in its last cell', async () => {
+    const sheet = Buffer.from('<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>');
+    expect(await getFaults(zipSync({ 'xl/worksheets/sheet1.xml': sheet }))).toEqual([
+      createFault(null, null, null, 'column XFD and row 1048576'),
+    ]);
+  });
+
   it('refuses a workbook that unpacks to over 20 MB', async () => {
     const bytes = zipSync({ 'xl/sheet1.xml': new Uint8Array(20_000_001) }, { level: 1 });
     expect(await getFaults(bytes)).toEqual([createFault(null, null, null, 'over 20 MB')]);
