@@ -13,8 +13,6 @@ import * as v from 'valibot';
 
 import { DEV_OPERATOR } from './devOperator';
 
-export { DEV_OPERATOR };
-
 const SAMPLE_PRICES_PATH = fileURLToPath(new URL('samplePrices.csv', import.meta.url));
 const SEED_ACTOR = { uid: null, name: 'dev seed' };
 

@@ -5,6 +5,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import type { OrderContact } from '../../db/accessCollections';
 import type { Dependencies } from '../../dependencies';
+import { enqueueNewLinkEmail } from '../access/enqueueNewLinkEmail';
 import {
   revokeAccessTokensInTransaction,
   type RevocationResult,
@@ -59,10 +60,9 @@ export function resendLink(
       throw new CodedError('conflict', `orderId ${orderId} has no delivered, uncancelled eSIM`);
     }
 
-    const id = `resend_${randomUUID()}`;
     if (email === null) {
       const currentEmail = getUnblockedEmail(contact);
-      enqueueEmail(dependencies, transaction, { id, orderId, kind: 'newLink' });
+      enqueueNewLinkEmail(dependencies, transaction, orderId);
       writeAuditRecord(dependencies, transaction, { actor, action: 'resendLink', orderId });
       return { email: currentEmail, hasRevokedLinks: false };
     }
@@ -75,7 +75,11 @@ export function resendLink(
       nextRetentionCheckAt: contact.nextRetentionCheckAt ?? getNow() + DAY_MS,
     });
     // The corrected address has received neither the QR code nor the receipt.
-    enqueueEmail(dependencies, transaction, { id, orderId, kind: 'order' });
+    enqueueEmail(dependencies, transaction, {
+      id: `order_${randomUUID()}`,
+      orderId,
+      kind: 'order',
+    });
     writeAuditRecord(dependencies, transaction, { actor, action: 'replaceEmail', orderId });
     return { email, hasRevokedLinks: true };
   });
