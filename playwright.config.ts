@@ -33,6 +33,6 @@ export default defineConfig({
         command: 'node --import tsx test/e2e/support/serveStack.ts',
         wait: { stdout: /Control page: (?<farhop_control_url>\S+)/ },
         timeout: 300_000,
-        gracefulShutdown: { signal: 'SIGTERM', timeout: 45_000 },
+        gracefulShutdown: { signal: 'SIGTERM', timeout: 100_000 },
       },
 });

@@ -6,7 +6,8 @@ import { stripVTControlCharacters } from 'node:util';
 
 import type { Closable } from '../backend/listen';
 
-const STOP_TIMEOUT_MS = 15_000;
+/** The Firebase CLI waits up to 60 s for running functions, and only then stops Java. */
+const STOP_TIMEOUT_MS = 90_000;
 const RECENT_LINE_COUNT = 20;
 
 type ChildProcessOptions = {
@@ -67,14 +68,11 @@ export function startChildProcess(options: ChildProcessOptions): ChildProcess {
   }
 
   async function close(): Promise<void> {
+    // Not to the group: the Firebase CLI would wait for a worker that died while starting.
     child.kill('SIGINT');
-    const timers = [
-      // A second SIGINT makes the Firebase CLI stop waiting and end Java, which has its own group.
-      setTimeout(() => child.kill('SIGINT'), STOP_TIMEOUT_MS),
-      setTimeout(killProcessGroup, 2 * STOP_TIMEOUT_MS),
-    ];
+    const timer = setTimeout(killProcessGroup, STOP_TIMEOUT_MS);
     await exited;
-    timers.forEach(clearTimeout);
+    clearTimeout(timer);
     // Descendants can outlive the child.
     killProcessGroup();
   }
