@@ -4,3 +4,4 @@ export * from './interpretSearch';
 export { normalizeSearchText } from './normalizeSearchText';
 export * from './parseTrip';
 export * from './searchCountries';
+export * from './sortCountryCodes';

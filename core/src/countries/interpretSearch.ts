@@ -8,7 +8,7 @@ export type SearchResult =
   | { kind: 'countries'; matches: CountryMatch[] };
 
 /** Bounds the work per keystroke when a whole document is pasted. */
-const MAX_TRIP_LENGTH = 2000;
+const MAX_TRIP_LENGTH = 1000;
 
 function countCountries(trip: Trip): number {
   const { addableCodes, alreadyAddedCodes, uncoveredCodes, overLimitCodes } = trip;

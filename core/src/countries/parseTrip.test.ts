@@ -44,15 +44,15 @@ describe('parseTrip', () => {
   });
 
   it('lists each unrecognized phrase', () => {
-    const trip = parseTrip(createInput('Paris, Middle Earth, Narnia and Rome'));
-    expect(trip.unrecognizedTexts).toEqual(['Middle Earth', 'Narnia']);
+    const trip = parseTrip(createInput('Paris, South America, Narnia and Rome'));
+    expect(trip.unrecognizedTexts).toEqual(['South America', 'Narnia']);
   });
 
   it('does not guess between two countries that are one typo away', () => {
     expect(parseTrip(createInput('Peru, Chila')).unrecognizedTexts).toEqual(['Chila']);
   });
 
-  it('lists an uncovered country without adding another in its stead', () => {
+  it('lists an uncovered country and does not substitute its neighbour', () => {
     const trip = parseTrip(createInput('Tokyo, Hong Kong', { countryCodes: ['JP', 'CN'] }));
     expect(trip).toMatchObject({ addableCodes: ['JP'], uncoveredCodes: ['HK'] });
   });

@@ -27,8 +27,13 @@ type Span = { countryCode: string; wordCount: number };
 const MAX_NAME_WORD_COUNT = 8;
 /** Shorter words of a sentence are often one typo from a name, as "some" is from Rome. */
 const MIN_TYPO_LENGTH = 5;
+/** A typo lookup scans every term, so it is limited to the usual length of a name. */
+const MAX_TYPO_WORD_COUNT = 3;
 /** Arabic and Hebrew prefix "and" to the next word. */
-const PREFIXED_CONJUNCTION = /^[وו]/;
+const PREFIXED_CONJUNCTION = /^(\u0648|\u05d5)/;
+
+/** In an itinerary this alias of the United States is usually the continent: "South America". */
+const CONTINENT_KEY = /^ameri[ck]a$/;
 
 function findByName({ termsByKey }: SearchIndex, key: string): string | undefined {
   const term = termsByKey.get(key) ?? termsByKey.get(key.replace(PREFIXED_CONJUNCTION, ''));
@@ -59,7 +64,8 @@ function findSpan(
   const candidates = words.slice(wordIndex, wordIndex + MAX_NAME_WORD_COUNT);
   for (const [lastIndex, lastWord] of [...candidates.entries()].reverse()) {
     const key = normalizeSearchText(text.slice(firstWord.startIndex, lastWord.endIndex));
-    const allowsTypo = !firstWord.isFiller && !lastWord.isFiller;
+    if (CONTINENT_KEY.test(key)) continue;
+    const allowsTypo = lastIndex < MAX_TYPO_WORD_COUNT && !firstWord.isFiller && !lastWord.isFiller;
     const countryCode = findByName(index, key) ?? (allowsTypo ? findByTypo(index, key) : undefined);
     if (countryCode) return { countryCode, wordCount: lastIndex + 1 };
   }

@@ -10,9 +10,9 @@ export type TripWord = {
 
 // Spaces, digits, punctuation, arrows and emoji. An apostrophe belongs to its word.
 const SEPARATOR_CHARACTERS =
-  '\\s!-&(-@[-`{-~\\u00a0-\\u00bf\\u060c\\u061b\\u2000-\\u2017\\u201a-\\u2bff\\u3000-\\u3020\\u30fb\\ud800-\\udfff\\uff01-\\uff20';
+  '\\s!-&(-@[-`{-~\\u00a0-\\u00bf\\u060c\\u061b\\u2000-\\u2017\\u201a-\\u2bff\\u3000-\\u3020\\u30fb\\ud800-\\udfff\\ufe00-\\ufe0f\\uff01-\\uff20';
 // "And" in Chinese, Japanese and Thai has no spaces around it.
-const UNSPACED_CONJUNCTIONS = '和|与|與|及|と|และ|\\ufe0f';
+const UNSPACED_CONJUNCTIONS = '和|与|與|及|と|และ';
 const WORD_PATTERN = new RegExp(
   `(${UNSPACED_CONJUNCTIONS})|(?:(?!${UNSPACED_CONJUNCTIONS})[^${SEPARATOR_CHARACTERS}])+`,
   'g',

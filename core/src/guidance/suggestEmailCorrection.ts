@@ -5,7 +5,7 @@ import { isWithinOneTypo } from '../text/isWithinOneTypo';
 const POPULAR_DOMAINS = `
   gmail.com googlemail.com hotmail.com outlook.com yahoo.com icloud.com protonmail.com proton.me
   hotmail.co.uk yahoo.co.uk yahoo.co.jp hotmail.fr yahoo.fr outlook.fr hotmail.de outlook.de
-  hotmail.it hotmail.es orange.fr wanadoo.fr t-online.de libero.it seznam.cz yandex.ru naver.com
+  hotmail.it hotmail.es orange.fr wanadoo.fr t-online.de libero.it seznam.cz yandex.ru
   comcast.net btinternet.com`
   .trim()
   .split(/\s+/);

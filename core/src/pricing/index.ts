@@ -1,4 +1,5 @@
 export * from './calculatePrice';
 export * from './explainPrice';
 export * from './findCheapestNetwork';
+export * from './previewPlan';
 export * from './resolveStops';
