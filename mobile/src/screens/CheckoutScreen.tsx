@@ -21,6 +21,7 @@ import { useCatalog } from '../hooks/useCatalog';
 import { useLocalizer } from '../hooks/useLocalizer';
 import { usePay } from '../hooks/usePay';
 import { useQuote } from '../hooks/useQuote';
+import { useScrollToNotice } from '../hooks/useScrollToNotice';
 import { updateCart } from '../lib/cart';
 import { preferences } from '../lib/preferences';
 import type { ScreenProps } from '../navigation/routes';
@@ -36,6 +37,7 @@ export default function CheckoutScreen({
   const hasRoute = stops.length > 0;
   const quoteState = useQuote(request, { isEnabled: hasRoute });
   const { pay, isStarting, failure } = usePay(route.params?.paymentNotice);
+  const scrollRef = useScrollToNotice(failure.error ?? failure.notice);
   const { control, handleSubmit } = useForm<EmailForm>({
     defaultValues: { email: preferences.useStore.getState().emailDraft },
   });
@@ -53,6 +55,7 @@ export default function CheckoutScreen({
       title={t('checkout.title')}
       startButton={<BackButton />}
       step={3}
+      scrollRef={scrollRef}
       footer={
         hasRoute ? (
           <PayButton quoteState={quoteState} isBusy={isStarting} onPay={submitPayment} />

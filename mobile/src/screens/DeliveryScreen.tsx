@@ -11,9 +11,12 @@ import Notice from '../components/common/Notice';
 import Screen from '../components/common/Screen';
 import TextButton from '../components/common/TextButton';
 import InstallCard from '../components/delivery/InstallCard';
+import BuyAgainRow from '../components/manage/BuyAgainRow';
+import PermissionOffer from '../components/notifications/PermissionOffer';
 import { useServices } from '../context/ServicesContext';
 import { useEsimSupport } from '../hooks/useEsimSupport';
 import { useLinkedEsim } from '../hooks/useLinkedEsims';
+import { useScrollToNotice } from '../hooks/useScrollToNotice';
 import { playHaptic } from '../lib/haptics';
 import type { ScreenProps } from '../navigation/routes';
 
@@ -29,6 +32,7 @@ export default function DeliveryScreen({
   const installation = useMutation({
     mutationFn: (qrPayload: string) => esimInstaller.install(qrPayload),
   });
+  const scrollRef = useScrollToNotice(installation.error);
 
   useEffect(() => {
     if (isNewPurchase) playHaptic('success');
@@ -45,6 +49,7 @@ export default function DeliveryScreen({
       title={isNewPurchase ? t('delivery.readyTitle') : t('delivery.qrCode')}
       startButton={isNewPurchase ? <CloseButton onPress={goToMyEsim} /> : <BackButton />}
       step={isNewPurchase ? 4 : undefined}
+      scrollRef={scrollRef}
       footer={
         canInstall ? (
           <>
@@ -87,7 +92,9 @@ export default function DeliveryScreen({
           title={t('delivery.landing.title')}
           subtitle={t('delivery.landing.subtitle')}
         />
+        <BuyAgainRow esim={esim} />
       </View>
+      <PermissionOffer />
     </Screen>
   );
 }
