@@ -3,6 +3,7 @@ export * from './countries';
 export * from './errors';
 export * from './esim';
 export * from './guidance';
+export * from './guides';
 export * from './i18n';
 export * from './limits';
 export * from './pricing';

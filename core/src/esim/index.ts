@@ -1,4 +1,5 @@
 export * from './activationCode';
+export * from './buyerActions';
 export * from './createEsim';
 export * from './formatNotification';
 export * from './orderLink';
@@ -6,4 +7,5 @@ export * from './selectDefaultEsim';
 export * from './status';
 export * from './thresholds';
 export * from './topUp';
+export * from './topUpGuidance';
 export * from './usageReport';

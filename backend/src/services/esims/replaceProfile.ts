@@ -1,10 +1,4 @@
-import {
-  type ApiRequest,
-  CodedError,
-  type Esim,
-  getEsimStatus,
-  MAX_PROFILE_REPLACEMENT_COUNT,
-} from '@farhop/core';
+import { type ApiRequest, CodedError, type Esim, findReplacementErrorCode } from '@farhop/core';
 
 import type { Dependencies } from '../../dependencies';
 import { type EsimCaller, requireHolder } from '../access/requireHolder';
@@ -12,23 +6,17 @@ import { completeReplacement, REPLACEMENT_RETRY_DELAY_MS } from './completeRepla
 import { readEsim } from './readEsim';
 
 function assertReplaceable(esim: Esim, profileReplacementCount: number, now: number): void {
-  const status = getEsimStatus(esim, now);
-  if (status === 'cancelled') {
-    throw new CodedError('esimCancelled', `esimId ${esim.id} is cancelled`);
-  }
-  if (status === 'expired') {
-    throw new CodedError('esimExpired', `esimId ${esim.id} has expired`);
-  }
   if (profileReplacementCount > esim.profileReplacementCount) {
     throw new CodedError(
       'invalidRequest',
       `profileReplacementCount must be at most ${esim.profileReplacementCount}, received ${profileReplacementCount}`,
     );
   }
-  if (esim.profileReplacementCount >= MAX_PROFILE_REPLACEMENT_COUNT) {
+  const errorCode = findReplacementErrorCode(esim, now);
+  if (errorCode) {
     throw new CodedError(
-      'replacementLimitExceeded',
-      `esimId ${esim.id} already has ${MAX_PROFILE_REPLACEMENT_COUNT} profile replacements`,
+      errorCode,
+      `The profile of esimId ${esim.id} cannot be replaced: ${errorCode}`,
     );
   }
 }

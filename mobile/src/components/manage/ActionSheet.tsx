@@ -1,0 +1,77 @@
+import type { UseMutationResult } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { describeFailure } from '../../lib/failures';
+import { spacing } from '../../theme';
+import BottomSheet from '../common/BottomSheet';
+import Button from '../common/Button';
+import Notice from '../common/Notice';
+
+type Props = {
+  title: string;
+  confirmLabel: string;
+  action: UseMutationResult<void, Error, void>;
+  /** True for an action that needs no connection. */
+  isLocal?: boolean;
+  /** Replaces the general notice for `action.error`. */
+  failure?: ReactNode;
+  /** Replaces the confirmation once the action has succeeded or is known to be refused. */
+  outcome?: ReactNode;
+  onClose: () => void;
+  /** What confirming will do. */
+  children: ReactNode;
+};
+
+/** Takes one action from its confirmation to its outcome. */
+export default function ActionSheet({
+  title,
+  confirmLabel,
+  action,
+  isLocal = false,
+  failure,
+  outcome,
+  onClose,
+  children,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const needsConnection = !useIsOnline() && !isLocal;
+  const { error, isPending, mutate } = action;
+
+  function handleClose(): void {
+    // Closing earlier would hide a failure.
+    if (outcome || !isPending) onClose();
+  }
+
+  function renderNotice(): ReactNode {
+    if (needsConnection)
+      return (
+        <Notice tone="neutral" icon="cloud-offline-outline" title={t('manage.needsConnection')} />
+      );
+    return (
+      failure ||
+      (error && <Notice title={t('manage.failed')} message={describeFailure(t, error)} />)
+    );
+  }
+
+  return (
+    <BottomSheet title={title} isVisible onClose={handleClose}>
+      {outcome || (
+        <>
+          <View style={styles.consequences}>{children}</View>
+          {renderNotice()}
+          <Button
+            label={error ? t('common.retry') : confirmLabel}
+            isDisabled={needsConnection}
+            isBusy={isPending}
+            onPress={() => mutate()}
+          />
+        </>
+      )}
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({ consequences: { gap: spacing.sm, paddingBottom: spacing.xs } });
