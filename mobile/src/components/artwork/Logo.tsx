@@ -5,6 +5,8 @@ import Svg, { G, Path, Text } from 'react-native-svg';
 import { fontFamilies, useColors } from '../../theme';
 import { LOGO_MARK } from './logoMark';
 
+const WORDMARK = 'farhop';
+
 /** One drawing, so that right-to-left layouts and large text leave it unchanged. */
 export default function Logo(): ReactElement {
   const { onHeader } = useColors();
@@ -15,8 +17,16 @@ export default function Logo(): ReactElement {
           <Path d={LOGO_MARK.arcPath} strokeWidth={LOGO_MARK.arcWidth} />
           <Path d={LOGO_MARK.dotsPath} strokeWidth={LOGO_MARK.dotDiameter} />
         </G>
-        <Text x={37} y={24} fill={onHeader} fontFamily={fontFamilies.bold} fontSize={24}>
-          farhop
+        {/* A centred anchor does not depend on the writing direction. */}
+        <Text
+          textAnchor="middle"
+          x={73}
+          y={24}
+          fill={onHeader}
+          fontFamily={fontFamilies.bold}
+          fontSize={24}
+        >
+          {WORDMARK}
         </Text>
       </Svg>
     </View>
