@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { SECOND_MS } from '@farhop/core';
 
 import { postDelivery, type SignedDelivery } from '../startHttpServer';
@@ -6,11 +8,14 @@ import type { EventRecord, PayPalContext } from './payPalState';
 
 const MAX_ATTEMPT_COUNT = 25;
 
+/** As at PayPal, the checkout page's own capture comes before the approval event. */
+const APPROVAL_EVENT_DELAY_MS = 2 * SECOND_MS;
+
 export type FakeWebhook = SignedDelivery &
   Pick<EventRecord, 'eventId' | 'eventType' | 'customId' | 'payPalOrderId'>;
 
 export type WebhookQueue = {
-  /** With a URL, each event is posted at once and retried until a 2xx. With null, events are held. */
+  /** With a URL, each event is posted and retried until a 2xx. With null, events are held. */
   setWebhookUrl: (url: string | null) => void;
   /** Removes and returns held events, so that a test can deliver, duplicate, delay or drop them. */
   takeWebhooks: (filter?: { customId?: string; eventType?: string }) => FakeWebhook[];
@@ -48,6 +53,7 @@ export function createWebhookQueue(context: PayPalContext): WebhookQueue {
     const attemptCount = (attemptCounts.get(event) ?? 0) + 1;
     attemptCounts.set(event, attemptCount);
     inFlightEvents.add(event);
+    if (event.eventType === 'CHECKOUT.ORDER.APPROVED') await setTimeout(APPROVAL_EVENT_DELAY_MS);
     const isDelivered = await postDelivery(buildWebhook(event), url).then(
       (status) => status < 300,
       () => false,

@@ -112,6 +112,23 @@ describe('a refund that does not complete at once', () => {
     expect((await steps.readPayment(order)).state).toBe('refunded');
   });
 
+  it('is made when a pending refund from outside the pipeline fails', async () => {
+    const order = await buyEsim();
+    payPal.addFault({
+      method: 'refundCapture',
+      mode: 'refundPending',
+      customId: order.customId,
+      count: 1,
+    });
+    await dependencies.payPal.refundCapture(getCapture(order).id, 'dashboard');
+    await refundAsOperator(order);
+
+    payPal.settleRefund(getLastRefundId(order), 'FAILED');
+    await steps.runJobForMinutes(1);
+
+    expect(getOutcome(order)).toEqual(REFUNDED);
+  });
+
   it('is made again when it fails after being pending', async () => {
     const order = await refundWithFault('refundPending');
 

@@ -1,4 +1,10 @@
-import { type ApiRequest, type ApiResponse, CodedError, type PurchaseKey } from '@farhop/core';
+import {
+  type ApiRequest,
+  type ApiResponse,
+  CodedError,
+  findCancellationErrorCode,
+  type PurchaseKey,
+} from '@farhop/core';
 
 import type { StoredPurchase } from '../../db/purchaseCollections';
 import type { Dependencies } from '../../dependencies';
@@ -20,13 +26,9 @@ export async function cancelOrder(
   if (esim.cancelledAt !== null) return {};
 
   const now = dependencies.getNow();
-  const installedError = new CodedError('alreadyInstalled', `esimId ${esimId} is installed`);
-  if (esim.installedAt !== null) throw installedError;
-  if (now >= esim.cancellationDeadlineAt) {
-    throw new CodedError(
-      'cancellationDeadlinePassed',
-      `The cancellation period of esimId ${esimId} ended at ${esim.cancellationDeadlineAt}`,
-    );
+  const errorCode = findCancellationErrorCode(esim, now);
+  if (errorCode) {
+    throw new CodedError(errorCode, `esimId ${esimId} cannot be cancelled: ${errorCode}`);
   }
 
   // Committed first, so that the job still refunds if the carrier cancels and its answer is lost.
@@ -39,7 +41,9 @@ export async function cancelOrder(
   );
 
   if (payment.state !== 'fulfilled') return {};
-  if (payment.cancellationRequestedAt === null) throw installedError;
+  if (payment.cancellationRequestedAt === null) {
+    throw new CodedError('alreadyInstalled', `The carrier reports esimId ${esimId} as installed`);
+  }
   throw new CodedError('carrierUnavailable', `The carrier did not confirm esimId ${esimId}`);
 }
 

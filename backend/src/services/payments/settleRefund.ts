@@ -60,10 +60,15 @@ async function requestRefund(
   dependencies: Dependencies,
   purchase: StoredPurchase,
 ): Promise<{ id: string | null; status: PayPalRefund['status'] }> {
+  const captureId = getCaptureId(purchase);
   const requestId = `${purchase.id}-refund-${purchase.payment.failedRefundCount}`;
   try {
-    const outcome = await dependencies.payPal.refundCapture(getCaptureId(purchase), requestId);
-    return outcome.type === 'refund' ? outcome.refund : { id: null, status: 'COMPLETED' };
+    const outcome = await dependencies.payPal.refundCapture(captureId, requestId);
+    if (outcome.type === 'refund') return outcome.refund;
+
+    // A refund made at PayPal also gives `alreadyRefunded` while it is pending and can still fail.
+    const capture = await dependencies.payPal.getCapture(captureId);
+    return { id: null, status: capture.status === 'REFUNDED' ? 'COMPLETED' : 'PENDING' };
   } catch (error) {
     if (!(error instanceof IntegrationError) || error.isRetryable) throw error;
     await recordFailure(dependencies, purchase, error);

@@ -59,7 +59,8 @@ export async function cancelDeliveredEsim(
 ): Promise<void> {
   const esim = (await transaction.get(dependencies.db.esims.doc(esimId))).data();
   if (!esim) return;
-  const appliedTopUps = await transaction.get(queryTopUps(dependencies, esimId, 'fulfilled'));
+  // The query needs no lock: applying a top-up writes the eSIM, which this transaction has read.
+  const appliedTopUps = await queryTopUps(dependencies, esimId, 'fulfilled').get();
 
   const now = dependencies.getNow();
   writeEsim(dependencies, transaction, { ...esim, cancelledAt: esim.cancelledAt ?? now });
