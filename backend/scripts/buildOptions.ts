@@ -37,7 +37,7 @@ export function getAssetBuildOptions(outputDirectory: string): BuildOptions {
     minify: true,
     format: 'iife',
     target: ['safari15', 'chrome90'],
-    loader: { '.woff2': 'file' },
+    loader: { '.woff2': 'file', '.ttf': 'file' },
     logLevel: 'warning',
   };
 }

@@ -4,8 +4,12 @@ import App from '@farhop/mobile/src/App';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
+import { AppWrapper, registerSystemHandlers } from './deviceServices';
 import { createDevServices } from './devServices';
 
 const services = createDevServices();
 
-registerRootComponent(() => createElement(App, { services }));
+registerSystemHandlers(services);
+registerRootComponent(() =>
+  createElement(AppWrapper, { children: createElement(App, { services }) }),
+);

@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import { getCountryName } from '../countries';
 import type { Locale } from '../schemas/locale';
 import { CENTS_PER_UNIT, MB_PER_GB } from '../units';
+import { normalizeIntlText } from './normalizeIntlText';
 
 type Route = { countryCode: string }[];
 
@@ -49,6 +50,10 @@ export function createFormatter(locale: Locale, t: TFunction): Formatter {
   const numberFormat = new Intl.NumberFormat(localeTag);
   const currencyFormats = new Map<string, Intl.NumberFormat>();
 
+  function formatNumber(value: number): string {
+    return normalizeIntlText(numberFormat.format(value));
+  }
+
   function formatCurrency(cents: number, currency: string, fractionDigits: number): string {
     const cacheKey = `${currency}/${fractionDigits}`;
     const format =
@@ -60,12 +65,14 @@ export function createFormatter(locale: Locale, t: TFunction): Formatter {
         maximumFractionDigits: fractionDigits,
       });
     currencyFormats.set(cacheKey, format);
-    return format.format(cents / CENTS_PER_UNIT);
+    return normalizeIntlText(format.format(cents / CENTS_PER_UNIT));
   }
 
   // Not cached: a DateTimeFormat keeps the time zone of its creation, and travellers change zones.
   function formatTimestamp(timestamp: number, options: Intl.DateTimeFormatOptions): string {
-    return new Intl.DateTimeFormat(localeTag, options).format(timestamp);
+    // Tickets and bookings use the Gregorian calendar, also where the locale's default is another.
+    const format = new Intl.DateTimeFormat(localeTag, { ...options, calendar: 'gregory' });
+    return normalizeIntlText(format.format(timestamp));
   }
 
   function formatCountry(countryCode: string): string {
@@ -73,11 +80,11 @@ export function createFormatter(locale: Locale, t: TFunction): Formatter {
   }
 
   return {
-    formatNumber: (value) => numberFormat.format(value),
+    formatNumber,
     formatMoney: (cents, currency) => formatCurrency(cents, currency, 2),
     formatCompactMoney: (cents, currency) =>
       formatCurrency(cents, currency, cents % CENTS_PER_UNIT === 0 ? 0 : 2),
-    formatGb: (dataMb) => numberFormat.format(roundDownToGb(dataMb)),
+    formatGb: (dataMb) => formatNumber(roundDownToGb(dataMb)),
     formatTime: (timestamp) => formatTimestamp(timestamp, { timeStyle: 'short' }),
     formatDate: (timestamp) => formatTimestamp(timestamp, DATE_OPTIONS),
     formatFullDate: (timestamp) => formatTimestamp(timestamp, { ...DATE_OPTIONS, year: 'numeric' }),

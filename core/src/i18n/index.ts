@@ -1,4 +1,6 @@
+export { getTextDirection, type TextDirection } from './bidi';
 export * from './formatter';
 export * from './languages';
 export * from './localizer';
 export * from './resolveLocale';
+export * from './typefaces';

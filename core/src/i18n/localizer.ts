@@ -2,7 +2,8 @@ import { createInstance, type i18n as I18n, type TFunction } from 'i18next';
 
 import type english from '../../locales/en.json';
 import type { Locale } from '../schemas/locale';
-import { createFormatter, type Formatter, getLocaleTag } from './formatter';
+import { getTextDirection, isolateValue, rightToLeftMarker } from './bidi';
+import { createFormatter, type Formatter } from './formatter';
 import { loadTranslations } from './loadTranslations';
 
 declare module 'i18next' {
@@ -15,13 +16,18 @@ declare module 'i18next' {
 export type Localizer = { locale: Locale; i18n: I18n; t: TFunction; formatter: Formatter };
 
 export async function loadLocalizer(locale: Locale): Promise<Localizer> {
-  const localeTag = getLocaleTag(locale);
-  const i18n = createInstance();
+  const { language } = locale;
+  const isRightToLeft = getTextDirection(language) === 'rtl';
+  const i18n = createInstance().use(rightToLeftMarker);
   const t = await i18n.init({
-    lng: localeTag,
-    resources: { [localeTag]: { translation: await loadTranslations(locale.language) } },
-    // React and Preact escape text when they render it.
-    interpolation: { escapeValue: false },
+    // Without the country: one Portuguese text serves both countries, but pt-PT has other plural rules.
+    lng: language,
+    resources: { [language]: { translation: await loadTranslations(language) } },
+    // React and Preact escape HTML when they render, so this hook only isolates the values.
+    interpolation: { escapeValue: isRightToLeft, escape: isolateValue },
+    postProcess: isRightToLeft && rightToLeftMarker.name,
   });
-  return { locale, i18n, t, formatter: createFormatter(locale, t) };
+  const formatter = createFormatter(locale, t);
+  i18n.services.formatter?.add('number', formatter.formatNumber);
+  return { locale, i18n, t, formatter };
 }

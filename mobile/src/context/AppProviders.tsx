@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import LanguageRoot from '../components/common/LanguageRoot';
 import { useLocalizer } from '../hooks/useLocalizer';
 import { queryClient } from '../lib/queryClient';
 import type { Services } from '../lib/services';
@@ -13,14 +14,16 @@ import { ServicesContext } from './ServicesContext';
 type Props = { services: Services; children: ReactNode };
 
 export default function AppProviders({ services, children }: Props): ReactElement {
-  const { i18n } = useLocalizer();
+  const { i18n, locale } = useLocalizer();
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
         <I18nextProvider i18n={i18n}>
           <GestureHandlerRootView>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-              <KeyboardProvider>{children}</KeyboardProvider>
+              <KeyboardProvider>
+                <LanguageRoot language={locale.language}>{children}</LanguageRoot>
+              </KeyboardProvider>
             </SafeAreaProvider>
           </GestureHandlerRootView>
         </I18nextProvider>

@@ -4,6 +4,7 @@ import { loadLocalizer, type Locale, type Localizer, resolveLocale } from '@farh
 import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
 
+import { loadFonts } from '../theme/fonts';
 import { preferences } from './preferences';
 
 export const useLocalizerStore = create<{ localizer: Localizer | null }>(() => ({
@@ -22,5 +23,6 @@ export async function loadPreferredLocalizer(): Promise<void> {
 
 export async function changeLocale(locale: Locale): Promise<void> {
   await preferences.update({ locale });
-  await loadPreferredLocalizer();
+  // The fonts come first, so that no text is measured in a fallback font.
+  await loadFonts(locale.language).finally(loadPreferredLocalizer);
 }

@@ -12,7 +12,6 @@ import LanguageRow from '../components/locale/LanguageRow';
 import OptionRow from '../components/locale/OptionRow';
 import { useServices } from '../context/ServicesContext';
 import { useLocalizer } from '../hooks/useLocalizer';
-import { publishWidgets } from '../lib/esims/linkedEsims';
 import { changeLocale } from '../lib/localization';
 import type { ScreenProps } from '../navigation/routes';
 import { spacing } from '../theme';
@@ -36,9 +35,7 @@ export default function LocalePickerScreen({
     : sortedCodes;
 
   function updateLocale(changes: Partial<Locale>): void {
-    changeLocale({ ...locale, ...changes })
-      .then(() => publishWidgets(services))
-      .catch(services.crashReporter.reportError);
+    changeLocale({ ...locale, ...changes }).catch(services.crashReporter.reportError);
   }
 
   function selectCountry(countryCode: string): void {

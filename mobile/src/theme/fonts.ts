@@ -1,20 +1,24 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Urbanist_600SemiBold } from '@expo-google-fonts/urbanist/600SemiBold';
-import { Urbanist_700Bold } from '@expo-google-fonts/urbanist/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
+import type { Language } from '@farhop/core';
 import { loadAsync } from 'expo-font';
 
-import type { FontRole } from './typography';
+import { fontFiles } from './fontFiles';
+import { BRAND_FONT_FAMILY, type FontFamily, getFontSet } from './fontSets';
 
-export const fontFamilies: Record<FontRole, string> = {
-  bold: 'Urbanist_700Bold',
-  semiBold: 'Urbanist_600SemiBold',
-  body: 'Inter_400Regular',
-};
+export const fontFamilies = { bold: BRAND_FONT_FAMILY };
 
-export async function loadFonts(): Promise<void> {
+function loadFamilies(families: FontFamily[]): Promise<void> {
+  return loadAsync(Object.fromEntries(families.map((family) => [family, fontFiles[family]])));
+}
+
+/** Loads what the screens need in `language`, and no other script. */
+export async function loadFonts(language: Language = 'en'): Promise<void> {
   await Promise.all([
-    loadAsync({ Urbanist_700Bold, Urbanist_600SemiBold, Inter_400Regular }),
+    loadFamilies([BRAND_FONT_FAMILY, ...Object.values(getFontSet(language).families)]),
     Ionicons.loadFont(),
   ]);
+}
+
+export function loadBodyFonts(languages: readonly Language[]): Promise<void> {
+  return loadFamilies(languages.map((language) => getFontSet(language).families.body));
 }

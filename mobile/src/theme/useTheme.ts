@@ -1,7 +1,9 @@
+import { use } from 'react';
 import { StyleSheet, type TextStyle, useColorScheme } from 'react-native';
 
 import { type ColorName, type Colors, darkColors, lightColors } from './colors';
-import { fontFamilies } from './fonts';
+import { getFontSet } from './fontSets';
+import { LanguageContext, useDirection } from './languageContext';
 import { type TextVariant, typography } from './typography';
 
 export function useColors(): Colors {
@@ -10,7 +12,16 @@ export function useColors(): Colors {
 
 export function useTextStyle(variant: TextVariant, color: ColorName = 'text'): TextStyle {
   const { fontRole, fontSize, lineHeight } = typography[variant];
-  return { fontFamily: fontFamilies[fontRole], fontSize, lineHeight, color: useColors()[color] };
+  const { families, minLineHeightEm } = getFontSet(use(LanguageContext));
+  // A figure has only digits, which are equally tall in every script.
+  const minLineHeight = variant === 'figure' ? 0 : Math.round(fontSize * minLineHeightEm);
+  return {
+    fontFamily: families[fontRole],
+    fontSize,
+    lineHeight: Math.max(lineHeight, minLineHeight),
+    writingDirection: useDirection(),
+    color: useColors()[color],
+  };
 }
 
 /** Returns a hook that yields the style sheet for the system's color scheme. */

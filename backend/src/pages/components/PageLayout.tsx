@@ -1,5 +1,5 @@
 /** @jsxImportSource preact */
-import type { Localizer } from '@farhop/core';
+import { getTypeface, type Localizer } from '@farhop/core';
 import type { ComponentChildren, JSX } from 'preact';
 
 type Props = {
@@ -12,7 +12,7 @@ type Props = {
 export default function PageLayout({ localizer, title, scriptName, children }: Props): JSX.Element {
   const { t, i18n, locale } = localizer;
   return (
-    <html lang={locale.language} dir={i18n.dir()}>
+    <html lang={locale.language} dir={i18n.dir()} data-typeface={getTypeface(locale.language)}>
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />

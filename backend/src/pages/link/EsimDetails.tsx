@@ -5,6 +5,7 @@ import {
   type Esim,
   getDataLevel,
   getEsimStatus,
+  getTypeface,
   type Localizer,
 } from '@farhop/core';
 import type { JSX } from 'preact';
@@ -32,7 +33,12 @@ export default function EsimDetails(props: Props): JSX.Element {
   const hasStarted = esim.firstConnectedAt !== null;
 
   return (
-    <div class="panel" lang={locale.language} dir={i18n.dir()}>
+    <div
+      class="panel"
+      lang={locale.language}
+      dir={i18n.dir()}
+      data-typeface={getTypeface(locale.language)}
+    >
       <div class="row">
         <h1>{formatter.formatRouteTitle(esim.stops)}</h1>
         <span class={`badge is-${status}`}>{t(`status.${status}`)}</span>

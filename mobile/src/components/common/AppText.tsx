@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
 
 import { type ColorName, type TextVariant, useTextStyle } from '../../theme';
 
@@ -17,7 +17,11 @@ export default function AppText({
 }
 
 const styles = StyleSheet.create({
-  // Lets text inside a row wrap instead of pushing its siblings off the screen.
-  text: { flexShrink: 1 },
+  text: {
+    // Lets text inside a row wrap instead of pushing its siblings off the screen.
+    flexShrink: 1,
+    // On iOS "left" is the start of the layout, whereas "auto" can follow the phone's language.
+    textAlign: Platform.OS === 'ios' ? 'left' : 'auto',
+  },
   centered: { textAlign: 'center' },
 });

@@ -1,7 +1,15 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
-import { createUseStyles, radii, sizes, spacing, useColors, useTextStyle } from '../../theme';
+import {
+  createUseStyles,
+  radii,
+  sizes,
+  spacing,
+  useColors,
+  useDirection,
+  useTextStyle,
+} from '../../theme';
 import AppText from './AppText';
 import FieldError from './FieldError';
 import Icon, { type IconName } from './Icon';
@@ -32,6 +40,8 @@ export default function TextField({
   const colors = useColors();
   // A line height misplaces the text of a single-line TextInput on iOS.
   const { lineHeight, ...textStyle } = useTextStyle('body');
+  // Unlike that of Text, the alignment of a TextInput names a physical side.
+  const textAlign = useDirection() === 'rtl' ? 'right' : 'left';
   const [isFocused, setIsFocused] = useState(false);
   const hasError = errorMessage !== undefined;
 
@@ -45,7 +55,7 @@ export default function TextField({
           aria-label={label}
           placeholderTextColor={colors.mutedText}
           cursorColor={colors.accent}
-          style={[styles.input, textStyle, style]}
+          style={[styles.input, textStyle, { textAlign }, style]}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

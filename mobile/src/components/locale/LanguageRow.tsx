@@ -3,6 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useServices } from '../../context/ServicesContext';
+import { loadBodyFonts } from '../../theme';
 import BottomSheet from '../common/BottomSheet';
 import Card from '../common/Card';
 import InfoRow from '../common/InfoRow';
@@ -12,7 +14,13 @@ type Props = { language: Language; onChange: (language: Language) => void };
 
 export default function LanguageRow({ language, onChange }: Props): ReactElement {
   const { t } = useTranslation();
+  const { crashReporter } = useServices();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  async function openSheet(): Promise<void> {
+    await loadBodyFonts(LANGUAGES).catch(crashReporter.reportError);
+    setIsSheetVisible(true);
+  }
 
   function selectLanguage(selectedLanguage: Language): void {
     setIsSheetVisible(false);
@@ -25,7 +33,7 @@ export default function LanguageRow({ language, onChange }: Props): ReactElement
         icon="language-outline"
         title={LANGUAGE_NAMES[language]}
         subtitle={t('locale.language')}
-        onPress={() => setIsSheetVisible(true)}
+        onPress={() => void openSheet()}
       />
       <BottomSheet
         title={t('locale.language')}
@@ -37,6 +45,7 @@ export default function LanguageRow({ language, onChange }: Props): ReactElement
             <OptionRow
               key={option}
               label={LANGUAGE_NAMES[option]}
+              labelLanguage={option}
               isSelected={option === language}
               onSelect={() => selectLanguage(option)}
             />

@@ -1,20 +1,41 @@
+import type { Language } from '@farhop/core';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../theme';
+import { getFontSet, spacing } from '../../theme';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import Row from '../common/Row';
 import Touchable from '../common/Touchable';
 
-type Props = { label: string; isSelected: boolean; onSelect: () => void; icon?: ReactNode };
+type Props = {
+  label: string;
+  /** Sets the font and the screen reader's voice, if `label` is not in the app's language. */
+  labelLanguage?: Language;
+  isSelected: boolean;
+  onSelect: () => void;
+  icon?: ReactNode;
+};
 
-export default function OptionRow({ label, isSelected, onSelect, icon }: Props): ReactElement {
+export default function OptionRow({
+  label,
+  labelLanguage,
+  isSelected,
+  onSelect,
+  icon,
+}: Props): ReactElement {
+  const fontStyle = labelLanguage && { fontFamily: getFontSet(labelLanguage).families.body };
   return (
-    <Touchable role="radio" label={label} aria-checked={isSelected} onPress={onSelect}>
+    <Touchable
+      role="radio"
+      label={label}
+      accessibilityLanguage={labelLanguage}
+      aria-checked={isSelected}
+      onPress={onSelect}
+    >
       <Row gap="md" style={styles.row}>
         {icon}
-        <AppText style={styles.label}>{label}</AppText>
+        <AppText style={[styles.label, fontStyle]}>{label}</AppText>
         {isSelected && <Icon name="checkmark-circle" size={24} color="accent" />}
       </Row>
     </Touchable>

@@ -16,8 +16,21 @@
   --success: #17753a;
   --success-tint: #eaf7ee;
   --warning: #b45309;
+}
+
+/* The other typefaces are in core/fonts. A browser downloads only the fonts that a page uses. */
+[data-typeface='urbanist'] {
   --body-font: 'Inter Variable', system-ui, sans-serif;
   --heading-font: 'Urbanist Variable', var(--body-font);
+}
+
+[data-typeface='inter'] {
+  --body-font: 'Inter Variable', system-ui, sans-serif;
+  --heading-font: var(--body-font);
+}
+
+[data-typeface] {
+  font-family: var(--body-font);
 }
 
 @media (prefers-color-scheme: dark) {
@@ -96,7 +109,9 @@ a {
   padding-block: max(16px, env(safe-area-inset-top)) 40px;
   background: linear-gradient(200deg, var(--header-start), var(--header-end));
   color: var(--on-primary);
-  font: 700 1.5rem var(--heading-font);
+  font:
+    700 1.5rem 'Urbanist Variable',
+    sans-serif;
   text-transform: lowercase;
 }
 
