@@ -11,6 +11,7 @@ import PaymentSteps from '../components/purchase/PaymentSteps';
 import { useServices } from '../context/ServicesContext';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { usePaymentProgress } from '../hooks/usePaymentProgress';
+import { useAddedTopUp } from '../lib/payments/addedTopUp';
 import { discardPurchase, finishDeliveredPurchase } from '../lib/payments/finishPurchase';
 import { findPaymentNotice, isRefund, type PaymentNotice } from '../lib/payments/paymentStatus';
 import { createHomeState } from '../navigation/homeState';
@@ -47,6 +48,7 @@ export default function PaymentScreen({ navigation, route }: ScreenProps<'Paymen
   const leaveWhenFinished = useEffectEvent(() => {
     if (notice) return returnToPayButton(notice);
     if (!isDelivered) return;
+    if (purchase?.kind === 'topUp') useAddedTopUp.setState(purchase.payment.quote, true);
     navigation.reset(
       kind === 'order'
         ? createHomeState({ name: 'Delivery', params: { esimId, isNewPurchase: true } })
