@@ -1,7 +1,7 @@
 import { type AccessLevel, CodedError, DAY_MS, type Esim } from '@farhop/core';
 import { createTestEsim, TEST_NOW } from '@farhop/core/test/createTestEsim';
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices, linkTestEsim, TEST_ACCESS_TOKEN } from '../../test/fakeServices';
 import { renderStack } from '../../test/renderApp';
@@ -22,9 +22,11 @@ async function renderManage(overrides: Partial<Esim> = {}, accessLevel: AccessLe
   const functions = {
     createCompanionLink: jest.fn().mockResolvedValue({ url: 'https://farhop.example/esim#shared' }),
     signOutOtherPhones: jest.fn().mockResolvedValue({}),
-    replaceProfile: jest.fn(async () => backend.esims.set(esim.id, { ...esim, ...NEW_PROFILE })),
-    cancelOrder: jest.fn(async () =>
-      backend.esims.set(esim.id, { ...esim, cancelledAt: TEST_NOW }),
+    replaceProfile: jest.fn(() =>
+      Promise.resolve(backend.esims.set(esim.id, { ...esim, ...NEW_PROFILE })),
+    ),
+    cancelOrder: jest.fn(() =>
+      Promise.resolve(backend.esims.set(esim.id, { ...esim, cancelledAt: TEST_NOW })),
     ),
   };
   Object.assign(backend.functions, functions);
@@ -41,7 +43,7 @@ async function renderManage(overrides: Partial<Esim> = {}, accessLevel: AccessLe
 
 /** Presses each button in turn. A row's name continues with a comma and its subtitle. */
 async function pressButtons(...names: (string | RegExp)[]) {
-  for (const name of names) fireEvent.press(await screen.findByRole('button', { name }));
+  for (const name of names) await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 async function expectText(text: string | RegExp) {

@@ -24,7 +24,6 @@ export default function PlatformSwitch({ value, onChange }: Props): ReactElement
     <View role="radiogroup" aria-label={t('guide.platform')} style={styles.track}>
       {OPTIONS.map(({ platform, icon }) => {
         const isSelected = platform === value;
-        const color = isSelected ? 'background' : 'text';
         return (
           <Touchable
             key={platform}
@@ -34,8 +33,8 @@ export default function PlatformSwitch({ value, onChange }: Props): ReactElement
             onPress={() => onChange(platform)}
             style={[styles.option, isSelected && styles.selectedOption]}
           >
-            <Icon name={icon} size={18} color={color} />
-            <AppText variant="label" color={color}>
+            <Icon name={icon} size={18} color={isSelected ? 'background' : 'text'} />
+            <AppText variant="label" color={isSelected ? 'background' : 'text'}>
               {t(`guide.${platform}`)}
             </AppText>
           </Touchable>
