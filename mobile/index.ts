@@ -2,10 +2,10 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import App from './src/App';
+import { registerSystemHandlers } from './src/lib/native/registerSystemHandlers';
 import { createProductionServices } from './src/lib/productionServices';
-import { registerWidgets } from './src/widgets/widgetPublisher';
 
 const services = createProductionServices();
 
-registerWidgets();
+registerSystemHandlers(services);
 registerRootComponent(() => createElement(App, { services }));

@@ -1,14 +1,18 @@
 import type { AccessLevel, Esim } from '@farhop/core';
 
+import { fakeCrashReporter } from '../../test/fakes/fakeCrashReporter';
 import { writeGrant, writeSnapshot } from '../src/lib/esims/esimStorage';
 import type { EsimSupport, Services } from '../src/lib/services';
 import { createFakeBackend } from './fakeBackend';
+import { createEmitter, createMockPushGateway } from './mockPushGateway';
 
 export const TEST_ACCESS_TOKEN = 'T'.repeat(43);
 
 export function createFakeServices() {
   const backend = createFakeBackend();
   const secureItems = new Map<string, string>();
+  const pushGateway = createMockPushGateway();
+  const urls = createEmitter<string>();
 
   const services = {
     config: {
@@ -34,11 +38,17 @@ export function createFakeServices() {
       getSupport: jest.fn(() => Promise.resolve<EsimSupport>('supported')),
       install: jest.fn((_qrPayload: string) => Promise.resolve()),
     },
+    shareSheet: { share: jest.fn((_message: string) => Promise.resolve()) },
     widgetPublisher: { publish: jest.fn(() => Promise.resolve()) },
-    crashReporter: { reportError: jest.fn() },
+    pushGateway,
+    linkSource: {
+      getInitialUrl: jest.fn(() => Promise.resolve<string | null>(null)),
+      onUrl: urls.addListener,
+    },
+    crashReporter: { reportError: jest.fn(fakeCrashReporter.reportError) },
   } satisfies Services;
 
-  return { ...services, backend, secureItems };
+  return { ...services, backend, secureItems, emitUrl: urls.emit };
 }
 
 export type FakeServices = ReturnType<typeof createFakeServices>;

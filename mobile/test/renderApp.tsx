@@ -1,7 +1,9 @@
 import { onlineManager } from '@tanstack/react-query';
-import { cleanup, renderAsync } from '@testing-library/react-native';
+import { cleanupAsync, renderAsync } from '@testing-library/react-native';
 
+import App from '../src/App';
 import AppProviders from '../src/context/AppProviders';
+import { useConnectionState } from '../src/lib/esims/connectionState';
 import { useChosenEsimId } from '../src/lib/esims/linkedEsims';
 import { loadAppState } from '../src/lib/loadAppState';
 import { queryClient } from '../src/lib/queryClient';
@@ -16,11 +18,12 @@ queryClient.setDefaultOptions({
   mutations: { ...mutations, gcTime: Infinity },
 });
 
-afterEach(() => {
-  cleanup();
+afterEach(async () => {
+  await cleanupAsync();
   queryClient.clear();
   onlineManager.setOnline(true);
   useChosenEsimId.setState(null, true);
+  useConnectionState.setState(useConnectionState.getInitialState());
 });
 
 /** Loads the stored state and renders the real navigator with `routes` as its stack. */
@@ -31,4 +34,10 @@ export async function renderStack(services: Services, ...routes: StackRoute[]) {
       <RootNavigator initialState={{ index: routes.length - 1, routes }} />
     </AppProviders>,
   );
+}
+
+/** Starts the whole app, live sync included, as a new process does with the same storage. */
+export async function launchApp(services: Services) {
+  await cleanupAsync();
+  await renderAsync(<App services={{ ...services }} />);
 }

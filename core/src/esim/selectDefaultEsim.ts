@@ -11,11 +11,15 @@ const STATUS_RANKS: Record<EsimStatus, number> = {
   cancelled: 3,
 };
 
-/** The eSIM to open on: the one in use, else the newest not started, else the newest. */
-export function selectDefaultEsim(esims: Esim[], now: number): Esim | null {
+/** Those in use, then those not started, then ended ones; within each group, the newest first. */
+export function sortEsimsByRelevance(esims: Esim[], now: number): Esim[] {
   const getRank = (esim: Esim): number => STATUS_RANKS[getEsimStatus(esim, now)];
-  const sortedEsims = [...esims].sort(
+  return [...esims].sort(
     (first, second) => getRank(first) - getRank(second) || second.createdAt - first.createdAt,
   );
-  return sortedEsims[0] ?? null;
+}
+
+/** The eSIM to open on. */
+export function selectDefaultEsim(esims: Esim[], now: number): Esim | null {
+  return sortEsimsByRelevance(esims, now)[0] ?? null;
 }

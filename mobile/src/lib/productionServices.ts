@@ -3,8 +3,11 @@ import Constants from 'expo-constants';
 import { widgetPublisher } from '../widgets/widgetPublisher';
 import { createCrashReporter } from './crashReporter';
 import { esimInstaller } from './native/esimInstaller';
+import { linkSource } from './native/linkSource';
 import { paymentBrowser } from './native/paymentBrowser';
+import { createPushGateway } from './native/pushGateway';
 import { secureStorage } from './native/secureStorage';
+import { shareSheet } from './native/shareSheet';
 import { once } from './once';
 import { readProductionSettings } from './productionSettings';
 import type { Services } from './services';
@@ -24,7 +27,10 @@ export function createProductionServices(): Services {
     secureStorage,
     paymentBrowser,
     esimInstaller,
+    shareSheet,
     widgetPublisher,
+    pushGateway: createPushGateway(),
+    linkSource,
     crashReporter: createCrashReporter(loadBackend, appVersion),
   };
 }

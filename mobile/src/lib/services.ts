@@ -1,7 +1,8 @@
 import type { Esim, Localizer } from '@farhop/core';
 
 import type { AppConfig } from './appConfig';
-import type { Backend } from './backend/backend';
+import type { Backend, Unsubscribe } from './backend/backend';
+import type { PushGateway } from './notifications/pushGateway';
 
 export type SecureStorage = {
   getItem: (key: string) => Promise<string | null>;
@@ -21,8 +22,19 @@ export type EsimInstaller = {
   install: (qrPayload: string) => Promise<void>;
 };
 
+export type ShareSheet = {
+  /** Opens the system's share sheet. Also resolves if the traveller dismisses it. */
+  share: (message: string) => Promise<void>;
+};
+
 export type WidgetPublisher = {
   publish: (esim: Esim | null, localizer: Localizer) => Promise<void>;
+};
+
+export type LinkSource = {
+  /** The URL that launched the app. */
+  getInitialUrl: () => Promise<string | null>;
+  onUrl: (listener: (url: string) => void) => Unsubscribe;
 };
 
 export type CrashReporter = { reportError: (error: unknown) => void };
@@ -35,6 +47,9 @@ export type Services = {
   secureStorage: SecureStorage;
   paymentBrowser: PaymentBrowser;
   esimInstaller: EsimInstaller;
+  shareSheet: ShareSheet;
   widgetPublisher: WidgetPublisher;
+  pushGateway: PushGateway;
+  linkSource: LinkSource;
   crashReporter: CrashReporter;
 };

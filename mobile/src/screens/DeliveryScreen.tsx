@@ -79,6 +79,7 @@ export default function DeliveryScreen({
         />
       )}
       <InstallCard esim={esim} hasEntrance={isNewPurchase} />
+      <PermissionOffer />
       <View>
         {!esim.isProfileInstalled && (
           <InfoRow
@@ -94,7 +95,6 @@ export default function DeliveryScreen({
         />
         <BuyAgainRow esim={esim} />
       </View>
-      <PermissionOffer />
     </Screen>
   );
 }

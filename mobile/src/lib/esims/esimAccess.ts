@@ -1,33 +1,12 @@
-import { CodedError, type Esim, SECOND_MS } from '@farhop/core';
+import { type Esim, SECOND_MS } from '@farhop/core';
 
 import type { Backend, Observer, Unsubscribe } from '../backend/backend';
 import { hasErrorCode } from '../failures';
-import { removePendingPurchase } from '../payments/pendingPurchases';
-import { preferences } from '../preferences';
 import type { Services } from '../services';
-import { readGrant } from './esimStorage';
-import { saveEsimSnapshot, unlinkEsim } from './linkedEsims';
+import { restoreAccess } from './accessTokens';
+import { saveEsimSnapshot } from './linkedEsims';
 
 const RESUBSCRIBE_DELAY_MS = 5 * SECOND_MS;
-
-/** Redeems the eSIM's stored token again. Only the server's "refused" unlinks the eSIM. */
-async function restoreAccess(services: Services, esimId: string): Promise<void> {
-  const grant = await readGrant(services.secureStorage, esimId);
-  if (!grant) throw new CodedError('permissionDenied', `No token is stored for esimId ${esimId}`);
-
-  const backend = await services.loadBackend();
-  const { result } = await backend.redeemToken(grant.accessToken);
-  if (result === 'granted') return;
-
-  // A new link for the same eSIM can have been opened while the old token was being refused.
-  const currentGrant = await readGrant(services.secureStorage, esimId);
-  if (currentGrant?.accessToken !== grant.accessToken) return;
-
-  await unlinkEsim(services, esimId);
-  await removePendingPurchase(esimId);
-  await preferences.update({ hasUnseenRevocation: true });
-  throw new CodedError('permissionDenied', `The stored token of esimId ${esimId} was refused`);
-}
 
 /** Runs a request that needs the eSIM's claim, and repeats it once if the claim was missing. */
 export async function requestAsHolder<Result>(

@@ -3,6 +3,7 @@ import { queryOptions, skipToken } from '@tanstack/react-query';
 import { create } from 'zustand';
 
 import { requireLocalizer } from '../localization';
+import { deleteEvents } from '../notifications/eventLog';
 import { queryClient } from '../queryClient';
 import type { Services } from '../services';
 import {
@@ -25,8 +26,9 @@ export type LinkedEsim = {
 export const linkedEsimsQuery = queryOptions<LinkedEsim[]>({
   queryKey: ['linkedEsims'],
   queryFn: skipToken,
-  gcTime: Infinity,
 });
+// A default, because it must also hold in the background refresh, where no component observes the query.
+queryClient.setQueryDefaults(linkedEsimsQuery.queryKey, { gcTime: Infinity });
 
 /** The traveller's choice in this run of the app. Each launch starts from the default. */
 export const useChosenEsimId = create<string | null>(() => null);
@@ -42,12 +44,16 @@ export function findLinkedEsim(
   return linkedEsims.find((linkedEsim) => linkedEsim.esimId === esimId);
 }
 
+export function listSnapshotEsims(linkedEsims: LinkedEsim[]): Esim[] {
+  return linkedEsims.flatMap(({ snapshot }) => snapshot?.esim ?? []);
+}
+
 export function findSelectedEsim(
   linkedEsims: LinkedEsim[],
   chosenEsimId: string | null,
   now: number,
 ): LinkedEsim | undefined {
-  const esims = linkedEsims.flatMap(({ snapshot }) => snapshot?.esim ?? []);
+  const esims = listSnapshotEsims(linkedEsims);
   return (
     findLinkedEsim(linkedEsims, chosenEsimId) ??
     findLinkedEsim(linkedEsims, selectDefaultEsim(esims, now)?.id) ??
@@ -102,5 +108,5 @@ export async function saveEsimSnapshot(services: Services, esim: Esim): Promise<
 export async function unlinkEsim(services: Services, esimId: string): Promise<void> {
   await deleteStoredEsim(services.secureStorage, esimId);
   queryClient.setQueryData(linkedEsimsQuery.queryKey, listOtherEsims(esimId));
-  await publishWidgets(services);
+  await Promise.all([deleteEvents(esimId), publishWidgets(services)]);
 }

@@ -1,0 +1,157 @@
+import { DAY_MS, type Esim } from '@farhop/core';
+import { createTestEsim, TEST_NOW } from '@farhop/core/test/createTestEsim';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { createFakeServices, type FakeServices, linkTestEsim } from '../../test/fakeServices';
+import { launchApp } from '../../test/renderApp';
+import { actAsync, writeServerEsim } from '../../test/testEvents';
+
+const esim = createTestEsim();
+const activeEsim = createTestEsim({ firstConnectedAt: TEST_NOW });
+const LAST_DAY_ID = `${esim.id}_lastDay_0`;
+
+let services: FakeServices;
+
+const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
+const pressButton = async (name: string | RegExp) => fireEventAsync.press(await findButton(name));
+const changeEsim = (changedEsim: Esim) => actAsync(() => writeServerEsim(services, changedEsim));
+const listDisplayedTitles = () =>
+  services.pushGateway.display.mock.calls.map(([alert]) => alert.title);
+
+async function launch() {
+  await launchApp(services);
+  await findButton(/^Notifications/);
+}
+
+beforeEach(async () => {
+  jest.spyOn(Date, 'now').mockReturnValue(TEST_NOW);
+  services = createFakeServices();
+  await linkTestEsim(services, esim);
+  writeServerEsim(services, esim);
+});
+
+describe('the list', () => {
+  it('clears the dot when it is opened', async () => {
+    await launch();
+    await changeEsim(activeEsim);
+
+    await pressButton('Notifications, some unread');
+    expect(screen.getByText('Your eSIM is live')).toBeOnTheScreen();
+    await pressButton('Back');
+
+    expect(await findButton('Notifications')).toBeOnTheScreen();
+  });
+
+  it('keeps its events for a launch without a connection', async () => {
+    await launch();
+    await changeEsim(activeEsim);
+
+    await launchApp({ ...services, loadBackend: () => new Promise(() => undefined) });
+    await pressButton('Notifications, some unread');
+
+    expect(screen.getByText('Your eSIM is live')).toBeOnTheScreen();
+  });
+
+  it('leads from a data warning to the top-up', async () => {
+    await launch();
+    await changeEsim({ ...activeEsim, usedMb: 8000 });
+    await pressButton(/^Notifications/);
+
+    await pressButton('Add data');
+
+    expect(await screen.findByText('More data')).toBeOnTheScreen();
+  });
+
+  it('fills when push is denied, and links to the settings', async () => {
+    services.pushGateway.getPermission.mockResolvedValue('denied');
+    await launch();
+    await changeEsim(activeEsim);
+    await pressButton('Notifications, some unread');
+
+    await pressButton('Open settings');
+
+    expect(screen.getByText('Your eSIM is live')).toBeOnTheScreen();
+    expect(listDisplayedTitles()).toEqual([]);
+    expect(services.pushGateway.openSettings).toHaveBeenCalled();
+  });
+});
+
+describe('an alert', () => {
+  it('is displayed once, for the most urgent of simultaneous events, also across launches', async () => {
+    await launch();
+    await changeEsim({ ...activeEsim, usedMb: 9000 });
+
+    await launch();
+
+    expect(listDisplayedTitles()).toEqual(['10% of your data is left']);
+  });
+
+  it('is not displayed for events from before the eSIM was linked', async () => {
+    writeServerEsim(services, activeEsim);
+
+    await launch();
+
+    expect(await findButton('Notifications, some unread')).toBeOnTheScreen();
+    expect(listDisplayedTitles()).toEqual([]);
+  });
+});
+
+describe('the last-day alert', () => {
+  let liveEsim: Esim;
+
+  beforeEach(async () => {
+    liveEsim = writeServerEsim(services, activeEsim);
+    await launch();
+    await waitFor(() => expect(services.pushGateway.schedule).toHaveBeenCalled());
+  });
+
+  it('is scheduled for 24 hours before the expiry', () => {
+    expect(services.pushGateway.schedule).toHaveBeenLastCalledWith(
+      expect.objectContaining({ eventId: LAST_DAY_ID, title: 'Last day of your eSIM' }),
+      Date.UTC(2027, 0, 14, 12),
+    );
+  });
+
+  it('is neither cancelled nor repeated when its event arrives from the server', async () => {
+    jest.spyOn(Date, 'now').mockReturnValue(TEST_NOW + 9 * DAY_MS);
+
+    await changeEsim(liveEsim);
+
+    await pressButton(/^Notifications/);
+    expect(screen.getByText('Last day of your eSIM')).toBeOnTheScreen();
+    expect(listDisplayedTitles()).toEqual([]);
+    expect(services.pushGateway.cancel).not.toHaveBeenCalled();
+  });
+
+  it('is cancelled by the toggle, which also reaches the device document', async () => {
+    await pressButton(/^Notifications/);
+
+    await fireEventAsync.press(screen.getByRole('switch', { name: 'Push notifications' }));
+
+    expect(services.pushGateway.cancel).toHaveBeenCalledWith(LAST_DAY_ID);
+    expect(services.backend.saveDevice).toHaveBeenLastCalledWith({
+      pushToken: null,
+      platform: Platform.OS,
+      pushEnabled: false,
+      locale: { language: 'en', countryCode: 'IE' },
+      lastReadAt: TEST_NOW,
+    });
+  });
+});
+
+it('offers the permission beside the QR code, and then registers the device token', async () => {
+  services.pushGateway.getPermission.mockResolvedValue('undetermined');
+  services.pushGateway.getDeviceToken.mockResolvedValue('device-token');
+  await launch();
+  await pressButton('Install your eSIM');
+
+  await pressButton('Allow');
+
+  await waitFor(() =>
+    expect(services.backend.saveDevice).toHaveBeenLastCalledWith(
+      expect.objectContaining({ pushToken: 'device-token' }),
+    ),
+  );
+  expect(screen.queryByRole('button', { name: 'Allow' })).toBeNull();
+});

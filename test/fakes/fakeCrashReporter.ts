@@ -1,0 +1,3 @@
+import type { CrashReporter } from '@farhop/mobile/src/lib/services';
+
+export const fakeCrashReporter: CrashReporter = { reportError: () => undefined };
