@@ -19,10 +19,15 @@ export function saveNickname(esimId: string, nickname: string): Promise<void> {
   });
 }
 
-/** Local only, so the order link stays valid. */
+/** Works offline, and the order link stays valid. */
 export async function removeEsim(services: Services, esimId: string): Promise<void> {
   await Promise.all([saveNickname(esimId, ''), removePendingPurchase(esimId)]);
   await unlinkEsim(services, esimId);
+  // Not awaited: the grant only decides whether a push gateway still alerts this phone.
+  services
+    .loadBackend()
+    .then((backend) => backend.callFunction('removeGrant', { esimId }))
+    .catch(() => undefined);
 }
 
 /** The order and its top-ups, oldest first, without the attempts that were never charged. */
