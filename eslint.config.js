@@ -1,9 +1,14 @@
 import expoConfig from 'eslint-config-expo/flat.js';
+import i18nextPlugin from 'eslint-plugin-i18next';
 import jsxA11y from 'eslint-plugin-jsx-a11y';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescriptEslint from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test{,.ios,.android}.{ts,tsx}', 'mobile/test/**', 'test/**'];
+
+// Props whose value is displayed or read aloud.
+const TEXT_PROP_PATTERN =
+  /(label|title|message)$|^(accessibilityHint|alt|body|instruction|placeholder|reason|text)$/i;
 
 const DEV_IMPORTS = ['@farhop/dev-*', '**/dev/**'];
 const TEST_IMPORTS = ['**/test/**'];
@@ -102,6 +107,22 @@ export default defineConfig(
           'aria-label|accessibilityLabel|accessible',
           'A control needs an aria-label.',
         ),
+      ],
+    },
+  },
+  {
+    files: ['{mobile,backend}/src/**/*.tsx'],
+    ignores: TEST_FILES,
+    plugins: { i18next: i18nextPlugin },
+    rules: {
+      'i18next/no-literal-string': [
+        'error',
+        {
+          mode: 'jsx-only',
+          'should-validate-template': true,
+          'jsx-attributes': { include: [TEXT_PROP_PATTERN] },
+          words: { exclude: [/^\P{L}*$/u, 'Farhop'] },
+        },
       ],
     },
   },

@@ -52,7 +52,8 @@ export function createAppConfig(settings: BuildSettings): ExpoConfig {
       'expo-background-task',
       'expo-web-browser',
       ['expo-secure-store', { faceIDPermission: false }],
-      ['expo-localization', { supportsRTL: true, supportedLocales: { ios: [...LANGUAGES] } }],
+      // The shop's language sets the direction through LanguageRoot, whatever the phone's is.
+      ['expo-localization', { supportsRTL: false, supportedLocales: { ios: [...LANGUAGES] } }],
       ['expo-notifications', { icon: resolveIconPath('notification'), color: lightColors.primary }],
       [
         'expo-splash-screen',

@@ -8,6 +8,7 @@ const RIGHT_TO_LEFT_LANGUAGES: readonly string[] = ['ar', 'he'];
 
 const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
+const LEFT_TO_RIGHT_MARK = '\u200e';
 const RIGHT_TO_LEFT_MARK = '\u200f';
 
 const WEB_URL = /^https?:\/\//;
@@ -25,12 +26,16 @@ export function isolateValue(value: string): string {
   return WEB_URL.test(value) ? value : FIRST_STRONG_ISOLATE + value + POP_DIRECTIONAL_ISOLATE;
 }
 
-/**
- * Android, notifications and e-mail subjects take a paragraph's direction from its first letter,
- * which is wrong for an Arabic or Hebrew sentence that starts with "eSIM".
- */
-export const rightToLeftMarker: PostProcessorModule = {
+/** Adds the invisible marks that Latin terms need inside Arabic or Hebrew text. */
+export function addDirectionMarks(text: string): string {
+  // Without the mark, the plus sign moves to the other side of the term.
+  const markedText = text.replaceAll('SM-DP+', `SM-DP+${LEFT_TO_RIGHT_MARK}`);
+  // Android, notifications and e-mail subjects take a paragraph's direction from its first letter.
+  return LATIN_BEFORE_RIGHT_TO_LEFT.test(text) ? RIGHT_TO_LEFT_MARK + markedText : markedText;
+}
+
+export const directionMarker: PostProcessorModule = {
   type: 'postProcessor',
-  name: 'rightToLeftMarker',
-  process: (text) => (LATIN_BEFORE_RIGHT_TO_LEFT.test(text) ? RIGHT_TO_LEFT_MARK + text : text),
+  name: 'directionMarker',
+  process: addDirectionMarks,
 };

@@ -2,7 +2,7 @@ import { createInstance, type i18n as I18n, type TFunction } from 'i18next';
 
 import type english from '../../locales/en.json';
 import type { Locale } from '../schemas/locale';
-import { getTextDirection, isolateValue, rightToLeftMarker } from './bidi';
+import { directionMarker, getTextDirection, isolateValue } from './bidi';
 import { createFormatter, type Formatter } from './formatter';
 import { loadTranslations } from './loadTranslations';
 
@@ -18,14 +18,16 @@ export type Localizer = { locale: Locale; i18n: I18n; t: TFunction; formatter: F
 export async function loadLocalizer(locale: Locale): Promise<Localizer> {
   const { language } = locale;
   const isRightToLeft = getTextDirection(language) === 'rtl';
-  const i18n = createInstance().use(rightToLeftMarker);
+  const i18n = createInstance().use(directionMarker);
   const t = await i18n.init({
     // Without the country: one Portuguese text serves both countries, but pt-PT has other plural rules.
     lng: language,
     resources: { [language]: { translation: await loadTranslations(language) } },
     // React and Preact escape HTML when they render, so this hook only isolates the values.
-    interpolation: { escapeValue: isRightToLeft, escape: isolateValue },
-    postProcess: isRightToLeft && rightToLeftMarker.name,
+    interpolation: isRightToLeft
+      ? { escapeValue: true, escape: isolateValue }
+      : { escapeValue: false },
+    postProcess: isRightToLeft && directionMarker.name,
   });
   const formatter = createFormatter(locale, t);
   i18n.services.formatter?.add('number', formatter.formatNumber);

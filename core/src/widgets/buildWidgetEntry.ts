@@ -6,7 +6,7 @@ import {
   getEsimStatus,
   hasEsimEnded,
 } from '../esim/status';
-import type { Localizer } from '../i18n';
+import { getTypeface, type Localizer } from '../i18n';
 import type { WidgetEntry, WidgetEsim, WidgetMeter, WidgetTone } from './widgetEntry';
 
 type Status = Pick<WidgetEntry, 'status' | 'statusTone' | 'isStatusProminent'>;
@@ -16,6 +16,16 @@ const DATA_TONES: Record<DataLevel, WidgetTone> = {
   low: 'warning',
   critical: 'accent',
 };
+
+function describeScript({
+  i18n,
+  locale,
+}: Localizer): Pick<WidgetEntry, 'isRightToLeft' | 'hasBrandFont'> {
+  return {
+    isRightToLeft: i18n.dir() === 'rtl',
+    hasBrandFont: getTypeface(locale.language) === 'urbanist',
+  };
+}
 
 function describeStatus(esim: WidgetEsim, { t }: Localizer, time: number): Status {
   const status = getEsimStatus(esim, time);
@@ -61,12 +71,12 @@ function buildDaysMeter(esim: WidgetEsim, { t, formatter }: Localizer, time: num
 }
 
 export function buildEmptyWidgetEntry(localizer: Localizer, startsAt: number): WidgetEntry {
-  const { t, i18n, formatter } = localizer;
+  const { t, formatter } = localizer;
   const [title, status] = [t('widgets.noEsim'), t('widgets.planTrip')];
   return {
     startsAt,
     url: 'farhop://shop',
-    isRightToLeft: i18n.dir() === 'rtl',
+    ...describeScript(localizer),
     title,
     status,
     statusTone: 'accent',
@@ -80,7 +90,7 @@ export function buildWidgetEntry(
   localizer: Localizer,
   startsAt: number,
 ): WidgetEntry {
-  const { t, i18n, formatter } = localizer;
+  const { t, formatter } = localizer;
   const title = formatter.formatRouteTitle(esim.stops);
   const status = describeStatus(esim, localizer, startsAt);
   const data = buildDataMeter(esim, localizer, startsAt);
@@ -94,7 +104,7 @@ export function buildWidgetEntry(
   return {
     startsAt,
     url: `farhop://my-esim/${esim.id}`,
-    isRightToLeft: i18n.dir() === 'rtl',
+    ...describeScript(localizer),
     title,
     ...status,
     accessibilityLabel: formatter.formatList([title, status.status, data.label, days.label]),

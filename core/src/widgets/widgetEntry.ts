@@ -55,6 +55,8 @@ export const WidgetEntrySchema = v.object({
   startsAt: v.number(),
   url: v.string(),
   isRightToLeft: v.boolean(),
+  /** False if Urbanist lacks letters of the language. */
+  hasBrandFont: v.boolean(),
   title: v.string(),
   status: v.string(),
   statusTone: WidgetToneSchema,

@@ -1,8 +1,8 @@
-import { LANGUAGES, type WidgetTimeline } from '@farhop/core';
+import type { WidgetTimeline } from '@farhop/core';
 import { File } from 'expo-file-system';
-import { getLocales } from 'expo-localization';
 import { createWidget, widgetsDirectory } from 'expo-widgets';
 
+import { isSystemLayoutRightToLeft } from '../lib/systemDirection';
 import { createWidgetPublisher } from './createWidgetPublisher';
 import { buildIosWidgetProps } from './ios/buildIosWidgetProps';
 import { EsimWidget } from './ios/EsimWidget';
@@ -16,14 +16,6 @@ async function shareFlagFile(countryCode: string): Promise<string> {
   const sharedFile = new File(widgetsDirectory, `flag-${countryCode}.png`);
   if (!sharedFile.exists) await (await loadFlagFile(countryCode)).copy(sharedFile);
   return sharedFile.uri;
-}
-
-/** iOS lays the extension out for the first of the phone's languages that the app has. */
-function isSystemLayoutRightToLeft(): boolean {
-  const systemLocale = getLocales().find(({ languageCode }) =>
-    LANGUAGES.some((language) => language.split('-')[0] === languageCode),
-  );
-  return systemLocale?.textDirection === 'rtl';
 }
 
 async function updateWidgets(timeline: WidgetTimeline): Promise<void> {

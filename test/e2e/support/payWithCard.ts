@@ -2,11 +2,21 @@ import type { Page } from '@playwright/test';
 
 import { TEST_CARDS } from '../../../dev/backend/paypal/testCards';
 
+const ENGLISH_LABELS = {
+  cardNumber: 'Card number',
+  cardExpiry: 'Expiry date',
+  cardCvv: 'Security code',
+};
+
 /** Fills and submits the card form. `page` must show the checkout page. */
-export async function payWithCard(page: Page, card: { number: string } = TEST_CARDS.success) {
-  await page.getByRole('textbox', { name: 'Card number' }).fill(card.number);
-  await page.getByRole('textbox', { name: 'Expiry date' }).fill('12/40');
-  await page.getByRole('textbox', { name: 'Security code' }).fill('123');
+export async function payWithCard(
+  page: Page,
+  card: { number: string } = TEST_CARDS.success,
+  labels = ENGLISH_LABELS,
+) {
+  await page.getByRole('textbox', { name: labels.cardNumber }).fill(card.number);
+  await page.getByRole('textbox', { name: labels.cardExpiry }).fill('12/40');
+  await page.getByRole('textbox', { name: labels.cardCvv }).fill('123');
   await page.locator('#card-submit').click();
 }
 

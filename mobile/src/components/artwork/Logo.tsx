@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Path, Text } from 'react-native-svg';
 
-import { fontFamilies, useColors } from '../../theme';
+import { BRAND_FONT_FAMILY, useColors } from '../../theme';
 import { LOGO_MARK } from './logoMark';
 
 const WORDMARK = 'farhop';
@@ -23,7 +23,7 @@ export default function Logo(): ReactElement {
           x={73}
           y={24}
           fill={onHeader}
-          fontFamily={fontFamilies.bold}
+          fontFamily={BRAND_FONT_FAMILY}
           fontSize={24}
         >
           {WORDMARK}

@@ -1,8 +1,9 @@
 import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
-import { sizes, useColors } from '../../theme';
+import { isSystemLayoutRightToLeft } from '../../lib/systemDirection';
+import { sizes, useColors, useDirection } from '../../theme';
 import type { DraggedAmount } from './draggedAmount';
 
 type Props = {
@@ -22,6 +23,13 @@ export default function AmountSlider({
   onChange,
 }: Props): ReactElement {
   const colors = useColors();
+  const isRightToLeft = useDirection() === 'rtl';
+  // Android mirrors the slider with the layout, and iOS mirrors it with the phone's language.
+  const isInverted = Platform.select({
+    android: false,
+    ios: isRightToLeft !== isSystemLayoutRightToLeft(),
+    default: isRightToLeft,
+  });
 
   function handleSlidingComplete(finalValue: number): void {
     onChange(finalValue);
@@ -38,6 +46,7 @@ export default function AmountSlider({
         maximumValue={max}
         step={1}
         tapToSeek
+        inverted={isInverted}
         onSlidingStart={() => draggedAmount.setState(value)}
         // A change can be reported after the release, and must not start another drag.
         onValueChange={(draggedValue) =>

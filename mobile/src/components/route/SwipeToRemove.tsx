@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { createUseStyles, radii, spacing } from '../../theme';
+import { createUseStyles, radii, spacing, useDirection } from '../../theme';
 import Icon from '../common/Icon';
 
 /** How far the row has to travel, in points, before releasing it removes it. */
@@ -12,17 +11,17 @@ const SWIPE_THRESHOLD = 96;
 type Props = { onRemove: () => void; children: ReactNode };
 
 export default function SwipeToRemove({ onRemove, children }: Props): ReactElement {
-  const { i18n } = useTranslation();
+  const direction = useDirection();
   const styles = useStyles();
 
   const renderBackground = (): ReactElement => (
-    <View style={styles.background}>
+    <View style={[styles.background, { direction }]}>
       <Icon name="trash-outline" size={22} color="onPrimary" />
     </View>
   );
   // Swipeable names physical sides, and the action belongs at the end of the row.
   const actionProps =
-    i18n.dir() === 'rtl'
+    direction === 'rtl'
       ? { renderLeftActions: renderBackground, leftThreshold: SWIPE_THRESHOLD }
       : { renderRightActions: renderBackground, rightThreshold: SWIPE_THRESHOLD };
 
@@ -30,7 +29,9 @@ export default function SwipeToRemove({ onRemove, children }: Props): ReactEleme
     <ReanimatedSwipeable
       {...actionProps}
       onSwipeableWillOpen={onRemove}
-      containerStyle={styles.container}
+      // Swipeable measures its actions correctly only in the direction of `I18nManager`.
+      containerStyle={{ borderRadius: radii.row, direction: 'ltr' }}
+      childrenContainerStyle={{ direction }}
     >
       {children}
     </ReanimatedSwipeable>
@@ -38,7 +39,6 @@ export default function SwipeToRemove({ onRemove, children }: Props): ReactEleme
 }
 
 const useStyles = createUseStyles((colors) => ({
-  container: { borderRadius: radii.row },
   background: {
     flex: 1,
     alignItems: 'flex-end',

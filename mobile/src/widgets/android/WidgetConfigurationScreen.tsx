@@ -6,6 +6,7 @@ import type { WidgetConfigurationScreenProps } from 'react-native-android-widget
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import LanguageRoot from '../../components/common/LanguageRoot';
 import { loadFonts } from '../../theme';
 import { loadCurrentEntry, loadWidget, loadWidgetLocalizer } from './loadWidget';
 import { readWidgetStyle, writeWidgetStyle } from './widgetStorage';
@@ -18,8 +19,8 @@ async function loadFormState(widgetId: number): Promise<FormState> {
     loadWidgetLocalizer(),
     loadCurrentEntry(),
     readWidgetStyle(widgetId),
-    loadFonts(),
   ]);
+  await loadFonts(localizer.locale.language);
   return { localizer, entry, widgetStyle };
 }
 
@@ -47,12 +48,14 @@ export default function WidgetConfigurationScreen({
         <StatusBar style="light" />
         {formState && (
           <I18nextProvider i18n={formState.localizer.i18n}>
-            <WidgetStyleForm
-              entry={formState.entry}
-              initialStyle={formState.widgetStyle}
-              onSave={saveStyle}
-              onCancel={() => setResult('cancel')}
-            />
+            <LanguageRoot language={formState.localizer.locale.language}>
+              <WidgetStyleForm
+                entry={formState.entry}
+                initialStyle={formState.widgetStyle}
+                onSave={saveStyle}
+                onCancel={() => setResult('cancel')}
+              />
+            </LanguageRoot>
           </I18nextProvider>
         )}
       </KeyboardProvider>

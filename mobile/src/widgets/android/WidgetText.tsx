@@ -26,7 +26,7 @@ export default function WidgetText({
   maxLineCount = 1,
   isFlexible = false,
 }: Props): ReactElement {
-  const { isRightToLeft } = context.entry;
+  const { isRightToLeft, hasBrandFont } = context.entry;
   const element = (
     <TextWidget
       text={text}
@@ -38,7 +38,8 @@ export default function WidgetText({
         fontSize: size,
         color: context.palette[isCaption ? 'muted' : tone],
         textAlign: isRightToLeft ? 'right' : 'left',
-        ...(!isCaption && { fontFamily: 'Urbanist_700Bold', fontWeight: '700' }),
+        ...(!isCaption && { fontWeight: '700' }),
+        ...(!isCaption && hasBrandFont && { fontFamily: 'Urbanist_700Bold' }),
       }}
     />
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Circle, G, Text } from 'react-native-svg';
 
-import { fontFamilies, typography, useColors } from '../../../theme';
+import { BRAND_FONT_FAMILY, typography, useColors } from '../../../theme';
 import { type Marker, MARKER_RADIUS } from './layOutMap';
 
 type Props = { marker: Marker; isCurrent: boolean };
@@ -23,7 +23,7 @@ export default function StopMarker({
         y={y + BASELINE_OFFSET}
         textAnchor="middle"
         fill={colors.headerAccent}
-        fontFamily={fontFamilies.bold}
+        fontFamily={BRAND_FONT_FAMILY}
         fontSize={typography.chip.fontSize}
       >
         {stopNumber}
