@@ -1,6 +1,7 @@
 import {
   calculateRemainingMb,
   type Esim,
+  formatNotification,
   type Localizer,
   parseActivationCode,
   type PaymentReason,
@@ -9,6 +10,8 @@ import {
 
 import type { EmailRequest } from '../db/emailCollections';
 import { buildReceipt, type Receipt, type Row } from './buildReceipt';
+
+type EsimEmailKind = Exclude<EmailRequest['kind'], 'refund'>;
 
 export type Installation = { qrPayload: string; codes: Row[] };
 
@@ -34,20 +37,35 @@ function buildInstallation({ t }: Localizer, { qrPayload, activationCode }: Esim
   return { qrPayload, codes };
 }
 
+function buildText(
+  localizer: Localizer,
+  kind: EsimEmailKind,
+  esim: Esim,
+): { title: string; body: string } {
+  const { t, formatter } = localizer;
+  const remainingMb = calculateRemainingMb(esim);
+  if (kind === 'data10' && remainingMb === 0)
+    return formatNotification(localizer, 'depleted', esim);
+  return {
+    title: t(`email.${kind}.title`, { amount: formatter.formatGb(remainingMb) }),
+    body: t(`email.${kind}.body`),
+  };
+}
+
 export function buildEsimContent(
   localizer: Localizer,
-  kind: Exclude<EmailRequest['kind'], 'refund'>,
+  kind: EsimEmailKind,
   esim: Esim,
   purchase: Purchase,
 ): EmailContent {
-  const { t, formatter } = localizer;
+  const { title, body } = buildText(localizer, kind, esim);
   const hasInstallation = kind === 'order' || kind === 'profileReplaced';
   const hasReceipt = kind === 'order' || kind === 'topUpReceipt';
   return {
     localizer,
-    title: t(`email.${kind}.title`, { amount: formatter.formatGb(calculateRemainingMb(esim)) }),
-    routeTitle: formatter.formatRouteTitle(esim.stops),
-    paragraphs: [t(`email.${kind}.body`)],
+    title,
+    routeTitle: localizer.formatter.formatRouteTitle(esim.stops),
+    paragraphs: [body],
     orderNumber: esim.orderNumber,
     installation: hasInstallation ? buildInstallation(localizer, esim) : null,
     receipt: hasReceipt ? buildReceipt(localizer, purchase) : null,

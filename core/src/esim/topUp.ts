@@ -81,5 +81,6 @@ export function applyTopUp(
     planRevision: esim.planRevision + 1,
     pendingTopUpId: null,
   };
-  return rearmThresholds(toppedUpEsim, now);
+  // `now` is the time of payment, and `lastDay` can have fired since then.
+  return rearmThresholds(toppedUpEsim, Math.max(now, esim.updatedAt));
 }

@@ -44,6 +44,12 @@ async function buildRecipients(
   return recipients;
 }
 
+/** A phone that the buyer no longer uses keeps its last setting, so one phone cannot decide. */
+function hasBuyerOptedOut(devices: HolderDevice[]): boolean {
+  const buyerDevices = devices.filter(({ isBuyer }) => isBuyer);
+  return buyerDevices.length > 0 && buyerDevices.every(({ pushEnabled }) => !pushEnabled);
+}
+
 /** An alert is obsolete once a top-up has re-armed its threshold. */
 function isAlertObsolete(event: NotificationEvent, esim: Esim, now: number): boolean {
   return (
@@ -72,14 +78,13 @@ export async function deliverAlert(
 
   // Committed before the push, so that a gateway outage does not delay the e-mail.
   const batch = db.firestore.batch();
-  const hasBuyerOptedOut = devices.some(({ isBuyer, pushEnabled }) => isBuyer && !pushEnabled);
-  if (kind === 'data10' && !hasBuyerOptedOut) {
+  if (kind === 'data10' && !hasBuyerOptedOut(devices)) {
     enqueueEmail(dependencies, batch, { id: eventId, orderId: esim.orderId, kind });
   }
   batch.set(pendingAlertReference, { event, nextAttemptAt: getNow() + RETRY_DELAY_MS });
   await batch.commit();
 
-  if (pushSender !== null) {
+  if (event.shouldAlert && pushSender !== null) {
     const recipients = await buildRecipients(devices, event, esim);
     if (recipients.length > 0) await pushSender.sendPush({ eventId, esimId, kind, recipients });
   }

@@ -20,7 +20,7 @@ const ACTIVE_INTERVALS_MS: Record<DataLevel, number> = {
 };
 
 /** Never later than the start of the last day or the expiry. Null once the eSIM has ended. */
-export function calculateNextSyncAt(esim: Esim, now: number): number | null {
+function calculateNextSyncAt(esim: Esim, now: number): number | null {
   const status = getEsimStatus(esim, now);
   if (status === 'expired' || status === 'cancelled') return null;
 

@@ -19,7 +19,8 @@ export function writeEsim(dependencies: Dependencies, writer: Writer, esim: Esim
   writer.set(db.esims.doc(esim.id), storedEsim);
   for (const event of events) {
     writer.set(db.notificationEvents.doc(event.id), event);
-    if (event.shouldAlert && (event.kind === 'data10' || pushSender !== null)) {
+    // `data10` is e-mailed even if `depleted` has the alert: a lagging meter often crosses both.
+    if (event.kind === 'data10' || (event.shouldAlert && pushSender !== null)) {
       writer.set(db.pendingAlerts.doc(event.id), { event, nextAttemptAt: now });
     }
   }
