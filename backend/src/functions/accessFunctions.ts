@@ -2,6 +2,7 @@ import { apiSchemas, HOUR_MS } from '@farhop/core';
 
 import { createCompanionLink } from '../services/access/createCompanionLink';
 import { redeemToken } from '../services/access/redeemToken';
+import { removeGrant } from '../services/access/removeGrant';
 import { requestOrderLinks } from '../services/access/requestOrderLinks';
 import { signOutOtherPhones } from '../services/access/signOutOtherPhones';
 import { defineCallable } from './defineCallable';
@@ -15,6 +16,14 @@ export function createAccessFunctions(context: FunctionContext) {
   return {
     redeemToken: defineCallable(context, apiSchemas.redeemToken, (dependencies, input, caller) =>
       redeemToken(dependencies, caller, input),
+    ),
+    removeGrant: defineCallable(
+      context,
+      apiSchemas.removeGrant,
+      async (dependencies, input, caller) => {
+        await removeGrant(dependencies, caller, input);
+        return {};
+      },
     ),
     createCompanionLink: defineCallable(
       context,

@@ -69,6 +69,7 @@ export const apiSchemas = {
       v.object({ result: v.literal('refused') }),
     ]),
   },
+  removeGrant: { request: EsimRequestSchema, response: EmptyResponseSchema },
   refreshUsage: { request: EsimRequestSchema, response: EmptyResponseSchema },
   requestOrderLinks: { request: v.object({ email: EmailSchema }), response: EmptyResponseSchema },
   createCompanionLink: { request: EsimRequestSchema, response: v.object({ url: v.string() }) },

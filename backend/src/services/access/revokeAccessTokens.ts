@@ -1,8 +1,8 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import type { Grant } from '../../db/accessCollections';
 import type { Dependencies } from '../../dependencies';
 import { writeEsim } from '../esims/writeEsim';
+import { removeEsimFromGrant } from './removeGrant';
 
 type Revocation = {
   esimId: string;
@@ -11,13 +11,6 @@ type Revocation = {
 };
 
 export type RevocationResult = { revokedTokenCount: number; revokedGrantCount: number };
-
-function removeFromGrant(grant: Grant, esimId: string): Grant {
-  return {
-    esimIds: grant.esimIds.filter((id) => id !== esimId),
-    buyerEsimIds: grant.buyerEsimIds.filter((id) => id !== esimId),
-  };
-}
 
 /** Reads and then writes, so the caller's own reads must come before it. */
 export async function revokeAccessTokensInTransaction(
@@ -36,11 +29,7 @@ export async function revokeAccessTokensInTransaction(
   for (const token of revokedTokens) transaction.delete(token.ref);
 
   const revokedGrants = grants.docs.filter(({ id }) => id !== exemption?.uid);
-  for (const grant of revokedGrants) {
-    const remainingGrant = removeFromGrant(grant.data(), esimId);
-    if (remainingGrant.esimIds.length === 0) transaction.delete(grant.ref);
-    else transaction.set(grant.ref, remainingGrant);
-  }
+  for (const grant of revokedGrants) removeEsimFromGrant(transaction, grant, esimId);
 
   // A change to the eSIM has the rules evaluated again for its open listeners, which then fail.
   const esim = esimSnapshot.data();
