@@ -10,7 +10,7 @@ export type FunctionContext = {
   secrets: NonNullable<GlobalOptions['secrets']>;
 };
 
-/** Above the sum of the timeouts of the outside calls that one request makes. */
+/** Covers five outside calls that each time out. A job resumes any work that is cut off. */
 const DEFAULT_TIMEOUT_SECONDS = 60;
 
 /** Caps the cost of a flood of requests. Each instance serves 80 requests at a time. */

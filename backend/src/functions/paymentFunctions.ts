@@ -13,9 +13,13 @@ import { defineScheduledJob, defineWriteTrigger } from './defineBackgroundFuncti
 import { defineCallable } from './defineCallable';
 import { defineHttpFunction } from './defineHttpFunction';
 import type { FunctionContext } from './functionContext';
+import type { RateLimit } from './rateLimiter';
 
 /** For the functions that one tap calls once. */
-const rateLimit = { maxRequestCount: 60, windowMs: MINUTE_MS };
+const PURCHASE_RATE_LIMIT: RateLimit = { maxRequestCount: 60, windowMs: MINUTE_MS };
+
+/** Covers 16 calls to a slow carrier that answers "pending", with the intervals between them. */
+const TRIGGER_TIMEOUT_SECONDS = 240;
 
 export function createPaymentFunctions(context: FunctionContext) {
   return {
@@ -24,7 +28,7 @@ export function createPaymentFunctions(context: FunctionContext) {
     ),
     createOrder: defineCallable(
       context,
-      { ...apiSchemas.createOrder, rateLimit },
+      { ...apiSchemas.createOrder, rateLimit: PURCHASE_RATE_LIMIT },
       (dependencies, input, caller) => createOrder(dependencies, caller, input),
     ),
     createTopUpQuote: defineCallable(
@@ -34,17 +38,17 @@ export function createPaymentFunctions(context: FunctionContext) {
     ),
     createTopUp: defineCallable(
       context,
-      { ...apiSchemas.createTopUp, rateLimit },
+      { ...apiSchemas.createTopUp, rateLimit: PURCHASE_RATE_LIMIT },
       (dependencies, input, caller) => createTopUp(dependencies, caller, input),
     ),
     voidPayment: defineCallable(
       context,
-      { ...apiSchemas.voidPayment, rateLimit },
+      { ...apiSchemas.voidPayment, rateLimit: PURCHASE_RATE_LIMIT },
       (dependencies, input, caller) => voidPayment(dependencies, caller, input),
     ),
     cancelOrder: defineCallable(
       context,
-      { ...apiSchemas.cancelOrder, rateLimit },
+      { ...apiSchemas.cancelOrder, rateLimit: PURCHASE_RATE_LIMIT },
       (dependencies, input, caller) => cancelOrder(dependencies, caller, input),
     ),
 
@@ -53,8 +57,16 @@ export function createPaymentFunctions(context: FunctionContext) {
       response.sendStatus((await handlePayPalWebhook(dependencies, webhook)) ? 204 : 401);
     }),
 
-    fulfillOrder: defineWriteTrigger(context, { collection: 'orders' }, handlePurchaseChange),
-    fulfillTopUp: defineWriteTrigger(context, { collection: 'topUps' }, handlePurchaseChange),
+    fulfillOrder: defineWriteTrigger(
+      context,
+      { collection: 'orders', timeoutSeconds: TRIGGER_TIMEOUT_SECONDS },
+      handlePurchaseChange,
+    ),
+    fulfillTopUp: defineWriteTrigger(
+      context,
+      { collection: 'topUps', timeoutSeconds: TRIGGER_TIMEOUT_SECONDS },
+      handlePurchaseChange,
+    ),
     paymentJob: defineScheduledJob(
       context,
       { schedule: 'every 1 minutes', timeoutSeconds: 300 },

@@ -43,3 +43,7 @@ export const EmailSchema = v.pipe(
 
 export const AccessLevelSchema = v.picklist(['buyer', 'companion']);
 export type AccessLevel = v.InferOutput<typeof AccessLevelSchema>;
+
+export function hasUniqueValues(values: string[]): boolean {
+  return new Set(values).size === values.length;
+}

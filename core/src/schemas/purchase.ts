@@ -15,8 +15,8 @@ export const PaymentStateSchema = v.picklist([
   'capturing', // A capture has started and its outcome is unknown.
   'pending', // PayPal reports the capture as PENDING.
   'captured', // The capture completed; the webhook event has not arrived.
-  'declined', // Final: the capture failed and no money moved.
-  'voided', // Final: no capture can start.
+  'declined', // No money moved. A capture that completes nevertheless is refunded.
+  'voided', // No capture can start. One that completes late is refunded.
   'paid', // Confirmed by a verified event; not yet fulfilled.
   'fulfilled', // The eSIM is delivered or the top-up is applied.
   'refunding', // Nothing can be delivered; the refund is unconfirmed.

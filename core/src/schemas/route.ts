@@ -2,11 +2,7 @@ import * as v from 'valibot';
 
 import { MAX_NETWORKS_PER_COUNTRY, MAX_STOP_COUNT } from '../limits';
 import { NetworkIdSchema, NetworkSchema } from './catalog';
-import { CountryCodeSchema } from './primitives';
-
-function hasUniqueValues(values: string[]): boolean {
-  return new Set(values).size === values.length;
-}
+import { CountryCodeSchema, hasUniqueValues } from './primitives';
 
 /** A stop as the client sends it: ids only, never prices. Its position is its array index. */
 export const StopSelectionSchema = v.object({

@@ -6,6 +6,11 @@ import type { Dependencies } from '../../dependencies';
 
 const cacheByDatabase = new WeakMap<Database, { catalog: Catalog; updateTime: Timestamp }>();
 
+/** The last result of `getCatalog` in this process, which can be stale. */
+export function findCachedCatalog({ db }: Pick<Dependencies, 'db'>): Catalog | null {
+  return cacheByDatabase.get(db)?.catalog ?? null;
+}
+
 /**
  * Never stale: each call asks Firestore when the document last changed, and transfers and
  * validates the whole price list only if it has.

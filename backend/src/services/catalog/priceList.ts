@@ -2,6 +2,7 @@ import {
   COUNTRY_CODES,
   type Country,
   createIntegerSchema,
+  hasUniqueValues,
   MAX_NETWORKS_PER_COUNTRY,
   NetworkIdSchema,
   NetworkSchema,
@@ -26,10 +27,6 @@ export function isTwoDecimalCurrency(currency: string): boolean {
 
 export function countNetworks(countries: { networks: unknown[] }[]): number {
   return countries.reduce((count, country) => count + country.networks.length, 0);
-}
-
-function hasUniqueValues(values: string[]): boolean {
-  return new Set(values).size === values.length;
 }
 
 export const ImportedNetworkIdSchema = v.pipe(

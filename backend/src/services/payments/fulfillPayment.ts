@@ -11,17 +11,18 @@ import type { StoredOrder, StoredPurchase, StoredTopUp } from '../../db/purchase
 import type { Dependencies } from '../../dependencies';
 import { readEsim } from '../esims/readEsim';
 import { writeEsim } from '../esims/writeEsim';
+import { requirePurchaseVersion } from '../purchases/findPurchase';
 import { recordFailure } from './recordFailure';
 import { settleRefund } from './settleRefund';
 import { prepareRefund, refundInStates } from './startRefund';
-import { updatePayment } from './updatePayment';
+import { type DecideChanges, updatePayment } from './updatePayment';
 
 /** `pending`: the carrier is still working. `failed`: the call failed, and the job retries it. */
 export type FulfillmentResult = 'finished' | 'pending' | 'failed';
 
 /**
  * One attempt to deliver a `paid` purchase, or its refund once the timeout has passed.
- * `purchase` can be stale: the carrier's calls are idempotent, and the commit rereads the state.
+ * `purchase` can be stale: the carrier's calls are idempotent, and the commit checks the state.
  */
 export async function fulfillPayment(
   dependencies: Dependencies,
@@ -58,17 +59,21 @@ async function fulfillOrder(
   const { esimProvider, settings, getNow } = dependencies;
   const { stops, dataGb, days } = order.payment.quote;
   const plan = { stops, totalMb: dataGb * MB_PER_GB, days };
-  const result = await esimProvider.create(order.esimId, plan);
+  const [result, version] = await Promise.all([
+    esimProvider.create(order.esimId, plan),
+    requirePurchaseVersion(dependencies, order),
+  ]);
   if (result.status === 'pending') return 'pending';
 
   const { cancellationPeriodDays } = settings;
-  await updatePayment(dependencies, order, ({ payment }, transaction) => {
+  const storeEsim: DecideChanges = ({ payment }, transaction) => {
     if (payment.state !== 'paid') return null;
     const { profile } = result;
     const esim = createEsim({ order, profile, cancellationPeriodDays, now: getNow() });
     writeEsim(dependencies, transaction, esim);
     return { state: 'fulfilled' };
-  });
+  };
+  await updatePayment(dependencies, order, storeEsim, version);
   return 'finished';
 }
 
@@ -93,10 +98,13 @@ async function fulfillTopUp(
 
   const { stops, totalMb, days, expiresAt } = target;
   const totals = { stops, totalMb, days, expiresAt };
-  const { status } = await dependencies.esimProvider.topUp(esimId, id, totals);
+  const [{ status }, version] = await Promise.all([
+    dependencies.esimProvider.topUp(esimId, id, totals),
+    requirePurchaseVersion(dependencies, topUp),
+  ]);
   if (status === 'pending') return 'pending';
 
-  const updatedTopUp = await updatePayment(dependencies, topUp, async (purchase, transaction) => {
+  const storeTotals: DecideChanges = async (purchase, transaction) => {
     if (purchase.payment.state !== 'paid') return null;
     const esim = await readEsim(dependencies, esimId, transaction);
     const updatedEsim = calculateUpdatedEsim(esim, topUp, paidAt);
@@ -105,7 +113,8 @@ async function fulfillTopUp(
     }
     writeEsim(dependencies, transaction, updatedEsim);
     return { state: 'fulfilled' };
-  });
+  };
+  const updatedTopUp = await updatePayment(dependencies, topUp, storeTotals, version);
   await settleRefund(dependencies, updatedTopUp);
   return 'finished';
 }

@@ -72,7 +72,7 @@ async function handleCaptureEvent(dependencies: Dependencies, event: CaptureEven
   const report = { capture, payPalOrderId, isVerifiedEvent };
   const { payment } = await recordCapture(dependencies, key, report);
   if (isVerifiedEvent && !isExpectedCapture(payment, report)) {
-    // It buys nothing. If this call fails, PayPal redelivers the event, which repeats it.
+    // Nothing is delivered for it. If this call fails, PayPal redelivers the event, which repeats it.
     const fields = { ...key, captureId: capture.id };
     dependencies.logger.error('Refunding an unexpected capture', fields);
     await dependencies.payPal.refundCapture(capture.id, `${capture.id}-unexpected`);

@@ -8,7 +8,7 @@ import { StoredPurchaseSchema } from '../../db/purchaseCollections';
 import type { Dependencies } from '../../dependencies';
 import { fulfillPayment } from './fulfillPayment';
 
-/** A carrier takes up to 30 seconds for a pending request, and the job's next run is further off. */
+/** A carrier takes up to 30 seconds for a pending request, and the job runs only each minute. */
 const POLL_INTERVAL_MS = 2 * SECOND_MS;
 const MAX_POLL_COUNT = 15;
 

@@ -5,7 +5,7 @@ import type { Incident, PaymentProgress } from '../../db/paymentSchema';
 export type ReviewReason =
   Incident | 'captureOverdue' | 'refundFailed' | 'refundOverdue' | 'carrierCancellationOverdue';
 
-/** Why the operator should look at `payment`. Only incidents outlast their cause. */
+/** Why the operator should look at `payment`. Only incidents persist after their cause. */
 export function getReviewReasons(payment: PaymentProgress, now: number): ReviewReason[] {
   const { state, stateChangedAt, cancellationRequestedAt } = payment;
   const hasStayedIn = (overdueState: PaymentState, durationMs: number): boolean =>

@@ -66,7 +66,7 @@ export async function cancelDeliveredEsim(
   writeEsim(dependencies, transaction, { ...esim, cancelledAt: esim.cancelledAt ?? now });
   for (const document of appliedTopUps.docs) {
     const topUp = document.data();
-    // After a chargeback, an automatic refund of the top-ups could reward fraud.
+    // A chargeback can be fraudulent, so the operator decides on refunding the top-ups.
     const changes: PaymentChanges =
       reason === 'refundedAtPayPal'
         ? { incidents: addIncident(topUp.payment, 'orderRefunded') }

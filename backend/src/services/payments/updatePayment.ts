@@ -3,7 +3,7 @@ import { GrpcStatus, type Transaction } from 'firebase-admin/firestore';
 
 import type { StoredPurchase } from '../../db/purchaseCollections';
 import type { Dependencies } from '../../dependencies';
-import { requirePurchaseVersion } from '../purchases/findPurchase';
+import { type PurchaseVersion, requirePurchaseVersion } from '../purchases/findPurchase';
 import { releaseAbortedTopUpLock } from './esimLock';
 import { applyPaymentChanges, type PaymentChanges } from './paymentStates';
 import { writePayment } from './writePayment';
@@ -12,23 +12,29 @@ import { writePayment } from './writePayment';
 const MAX_ATTEMPT_COUNT = 10;
 
 /** Runs inside the transaction, possibly more than once. Null leaves the payment unchanged. */
-type DecideChanges = (
+export type DecideChanges = (
   purchase: StoredPurchase,
   transaction: Transaction,
 ) => PaymentChanges | null | Promise<PaymentChanges | null>;
 
-/** Changes a payment in a transaction, and returns the purchase as committed. */
+/**
+ * Changes a payment in a transaction, and returns the purchase as committed. `knownVersion` saves
+ * the first read; a change that is decided from a stale one fails to commit and is decided again.
+ */
 export async function updatePayment(
   dependencies: Dependencies,
   key: PurchaseKey,
   decideChanges: DecideChanges,
+  knownVersion?: PurchaseVersion,
 ): Promise<StoredPurchase> {
+  let version = knownVersion ?? (await requirePurchaseVersion(dependencies, key));
   for (let attemptCount = 1; ; attemptCount++) {
     try {
-      return await attemptUpdate(dependencies, key, decideChanges);
+      return await attemptUpdate(dependencies, version, decideChanges);
     } catch (error) {
       if (!isWriteConflict(error) || attemptCount === MAX_ATTEMPT_COUNT) throw error;
     }
+    version = await requirePurchaseVersion(dependencies, key);
   }
 }
 
@@ -51,11 +57,11 @@ export function updatePaymentInStates(
  */
 async function attemptUpdate(
   dependencies: Dependencies,
-  key: PurchaseKey,
+  version: PurchaseVersion,
   decideChanges: DecideChanges,
 ): Promise<StoredPurchase> {
   const { db, logger, getNow } = dependencies;
-  const { purchase, updateTime } = await requirePurchaseVersion(dependencies, key);
+  const { purchase } = version;
 
   const updatedPurchase = await db.firestore.runTransaction(async (transaction) => {
     const changes = await decideChanges(purchase, transaction);
@@ -63,13 +69,13 @@ async function attemptUpdate(
 
     const changedPurchase = applyPaymentChanges(purchase, changes, getNow());
     await releaseAbortedTopUpLock(dependencies, transaction, purchase, changedPurchase.payment);
-    writePayment(dependencies, transaction, { purchase, updateTime }, changedPurchase.payment);
+    writePayment(dependencies, transaction, version, changedPurchase.payment);
     return changedPurchase;
   });
 
   const { state, reason } = updatedPurchase.payment;
   if (state !== purchase.payment.state) {
-    logger.info('Payment state changed', { kind: key.kind, id: key.id, state, reason });
+    logger.info('Payment state changed', { kind: purchase.kind, id: purchase.id, state, reason });
   }
   return updatedPurchase;
 }
