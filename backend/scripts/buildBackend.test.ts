@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
-import { cp, mkdtemp, readFile, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp, readFile, rm, symlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 
 import { apiSchemas } from '@farhop/core';
 import { execa } from 'execa';
@@ -13,32 +13,28 @@ import { buildBackend } from './buildBackend';
 const outputDirectory = await mkdtemp(join(tmpdir(), 'farhop-build-'));
 const runInOutput = execa({ cwd: outputDirectory });
 
+/** A linked package then resolves its imports in `outputDirectory`, not in the repository. */
+const LINK_FLAGS = ['--preserve-symlinks', '--preserve-symlinks-main'];
+
 async function readJson(path: string | URL) {
   return JSON.parse(await readFile(path, 'utf8'));
 }
 
-/** Copies the locked packages from the repository, because `npm ci` would contact the registry. */
-async function installLockedPackages() {
-  const { packages } = await readJson(join(outputDirectory, 'package-lock.json'));
-  const topLevelPaths = Object.keys(packages).filter(
-    (path) => path.lastIndexOf('node_modules') === 0,
-  );
-  await Promise.all(
-    topLevelPaths.map((path) =>
-      cp(new URL(`../../${path}`, import.meta.url), join(outputDirectory, path), {
-        recursive: true,
-      }),
-    ),
-  );
-  await runInOutput`npm rebuild --ignore-scripts --offline`;
+/** Links the locked packages from the repository, because `npm ci` would contact the registry. */
+async function linkLockedPackages(packagePaths: string[]) {
+  for (const path of packagePaths.filter((item) => item.lastIndexOf('node_modules') === 0)) {
+    const linkPath = join(outputDirectory, path);
+    await mkdir(dirname(linkPath), { recursive: true });
+    await symlink(new URL(`../../${path}`, import.meta.url), linkPath);
+  }
 }
 
 /** Lists the functions as `firebase deploy` does. */
-async function listFunctions() {
+async function listFunctions(executablePath: string) {
   const manifestPath = join(outputDirectory, 'functions.json');
   await runInOutput({
     env: { FUNCTIONS_MANIFEST_OUTPUT_PATH: manifestPath, GCLOUD_PROJECT: 'demo-build' },
-  })`node_modules/.bin/firebase-functions`;
+  })`node ${LINK_FLAGS} ${executablePath}`;
   return (await readJson(manifestPath)).endpoints;
 }
 
@@ -46,8 +42,10 @@ let endpoints: Record<string, unknown>;
 
 beforeAll(async () => {
   await buildBackend(outputDirectory);
-  await installLockedPackages();
-  endpoints = await listFunctions();
+  const { packages } = await readJson(join(outputDirectory, 'package-lock.json'));
+  await linkLockedPackages(Object.keys(packages));
+  const sdkPath = 'node_modules/firebase-functions';
+  endpoints = await listFunctions(join(sdkPath, packages[sdkPath].bin['firebase-functions']));
 }, 180_000);
 
 afterAll(() => rm(outputDirectory, { recursive: true }), 60_000);
@@ -107,7 +105,7 @@ describe('the built directory, installed on its own', () => {
   it('names the missing settings when a function starts', { timeout: 30_000 }, async () => {
     const script = "require('.').createQuote.run({})";
 
-    await expect(runInOutput`node --eval ${script}`).rejects.toThrow(
+    await expect(runInOutput`node ${LINK_FLAGS} --eval ${script}`).rejects.toThrow(
       /WEB_ORIGIN is missing;.*PAYPAL_CLIENT_SECRET is missing/,
     );
   });

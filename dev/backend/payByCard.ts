@@ -6,13 +6,17 @@ import { createPayPalOrder } from '@farhop/backend/src/services/payments/createP
 import type { FakePayPal } from './paypal/startFakePayPal';
 import { TEST_CARDS } from './paypal/testCards';
 
+export function getCheckoutKey(checkoutUrl: string): string {
+  return checkoutUrl.slice(checkoutUrl.lastIndexOf('/') + 1);
+}
+
 /** Does what the checkout page does for a card that is accepted. */
 export async function payByCard(
   dependencies: Dependencies,
   payPal: FakePayPal,
   checkoutUrl: string,
 ): Promise<StoredPurchase> {
-  const checkoutKey = checkoutUrl.slice(checkoutUrl.lastIndexOf('/') + 1);
+  const checkoutKey = getCheckoutKey(checkoutUrl);
   const { payPalOrderId, purchase } = await createPayPalOrder(dependencies, {
     checkoutKey,
     paymentMethod: 'card',

@@ -1,21 +1,9 @@
-import { randomUUID } from 'node:crypto';
-
 import { fulfillPayment } from '@farhop/backend/src/services/payments/fulfillPayment';
 import { handlePayPalWebhook } from '@farhop/backend/src/services/payments/handlePayPalWebhook';
-import { createOrder } from '@farhop/backend/src/services/purchases/createOrder';
-import { createQuote } from '@farhop/backend/src/services/quotes/createQuote';
-import type { ApiRequest, Locale } from '@farhop/core';
 
 import { payByCard } from '../../dev/backend/payByCard';
 import type { TestBackend } from './createTestBackend';
-import { TEST_PLAN } from './testCatalog';
-
-type PurchaseOptions = {
-  uid?: string;
-  email?: string;
-  locale?: Locale;
-  plan?: ApiRequest<'createQuote'>;
-};
+import { createUnpaidOrder, type OrderOptions } from './unpaidPurchases';
 
 /** Pays for an order or a top-up by card, delivers its webhook and fulfills it. */
 export async function payTestPurchase({ dependencies, payPal }: TestBackend, checkoutUrl: string) {
@@ -29,22 +17,8 @@ export async function payTestPurchase({ dependencies, payPal }: TestBackend, che
 }
 
 /** A delivered eSIM, bought through the real services. Its token is not yet redeemed. */
-export async function buyTestEsim(
-  backend: TestBackend,
-  {
-    uid = randomUUID(),
-    email = `${uid}@example.com`,
-    locale = { language: 'en', countryCode: 'GB' },
-    plan = TEST_PLAN,
-  }: PurchaseOptions = {},
-) {
-  const caller = { uid, esimIds: [], isOperator: false };
-  const quote = await createQuote(backend.dependencies, caller, plan);
-  const order = await createOrder(backend.dependencies, caller, {
-    quoteId: quote.id,
-    email,
-    locale,
-  });
+export async function buyTestEsim(backend: TestBackend, options?: OrderOptions) {
+  const order = await createUnpaidOrder(backend, options);
   await payTestPurchase(backend, order.checkoutUrl);
-  return { ...order, uid, email };
+  return order;
 }

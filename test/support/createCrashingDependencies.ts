@@ -5,8 +5,8 @@ export class SimulatedCrashError extends Error {
 }
 
 /**
- * Dependencies of a process that dies after `stepCount` steps. A step is a transaction or a call to
- * PayPal or the carrier. No later step has any effect, so error handlers cannot tidy up either.
+ * Dependencies of a process that crashes after `stepCount` steps. A step is a transaction or a call to
+ * PayPal or the carrier. No later step has any effect, so error handlers cannot write either.
  */
 export function createCrashingDependencies(dependencies: Dependencies, stepCount: number) {
   let startedStepCount = 0;

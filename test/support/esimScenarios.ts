@@ -1,12 +1,11 @@
 import { readEsim } from '@farhop/backend/src/services/esims/readEsim';
 import { runUsageJob } from '@farhop/backend/src/services/esims/runUsageJob';
 import { syncUsage } from '@farhop/backend/src/services/esims/syncUsage';
-import { createTopUp } from '@farhop/backend/src/services/purchases/createTopUp';
-import { createTopUpQuote } from '@farhop/backend/src/services/quotes/createTopUpQuote';
 
 import { payTestPurchase } from './buyTestEsim';
 import type { TestBackend } from './createTestBackend';
 import { buyAndLinkTestEsim, type TestPhone } from './linkTestPhone';
+import { createHolderTopUp, type TopUpRequest } from './unpaidPurchases';
 
 /** A linked eSIM of 5,000 MB and 10 days that has just connected and used `usedMb`. */
 export async function createActiveEsim(backend: TestBackend, usedMb = 100) {
@@ -19,18 +18,12 @@ export async function createActiveEsim(backend: TestBackend, usedMb = 100) {
 /** Buys a top-up through the real services and returns the updated eSIM. */
 export async function topUpTestEsim(
   backend: TestBackend,
-  caller: TestPhone,
-  { esimId, addGb = 0, addDays = 0 }: { esimId: string; addGb?: number; addDays?: number },
+  { uid }: TestPhone,
+  { esimId, ...additions }: { esimId: string } & TopUpRequest,
 ) {
-  const { dependencies } = backend;
-  const request = { esimId, addGb, addDays, addStops: [] };
-  const quote = await createTopUpQuote(dependencies, caller, request);
-  const { checkoutUrl } = await createTopUp(dependencies, caller, {
-    quoteId: quote.id,
-    locale: { language: 'en', countryCode: 'GB' },
-  });
+  const { checkoutUrl } = await createHolderTopUp(backend, { uid, esimId }, additions);
   await payTestPurchase(backend, checkoutUrl);
-  return readEsim(dependencies, esimId);
+  return readEsim(backend.dependencies, esimId);
 }
 
 export async function runUsageJobAfter({ dependencies, clock }: TestBackend, durationMs: number) {

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Caller } from '@farhop/backend/src/functions/caller';
 import type { PaymentMethod } from '@farhop/backend/src/integrations/paypal/payPalClient';
 import { redeemToken } from '@farhop/backend/src/services/access/redeemToken';
@@ -9,24 +7,19 @@ import { formatCustomId } from '@farhop/backend/src/services/payments/customId';
 import { fulfillPayment } from '@farhop/backend/src/services/payments/fulfillPayment';
 import { handlePayPalWebhook } from '@farhop/backend/src/services/payments/handlePayPalWebhook';
 import { runPaymentJob } from '@farhop/backend/src/services/payments/runPaymentJob';
-import { createOrder } from '@farhop/backend/src/services/purchases/createOrder';
-import { createTopUp } from '@farhop/backend/src/services/purchases/createTopUp';
 import { requirePurchase } from '@farhop/backend/src/services/purchases/findPurchase';
-import { createQuote } from '@farhop/backend/src/services/quotes/createQuote';
-import { createTopUpQuote } from '@farhop/backend/src/services/quotes/createTopUpQuote';
-import {
-  type ApiRequest,
-  type Locale,
-  MINUTE_MS,
-  type PurchaseKey,
-  type Quote,
-} from '@farhop/core';
+import { MINUTE_MS, type PurchaseKey, type Quote } from '@farhop/core';
 
+import { getCheckoutKey } from '../../dev/backend/payByCard';
 import { TEST_CARDS } from '../../dev/backend/paypal/testCards';
 import type { TestBackend } from './createTestBackend';
-import { TEST_PLAN } from './testCatalog';
-
-export const TEST_LOCALE: Locale = { language: 'en', countryCode: 'GB' };
+import { createTestCaller } from './createTestCaller';
+import {
+  createHolderTopUp,
+  createUnpaidOrder,
+  type OrderOptions,
+  type TopUpRequest,
+} from './unpaidPurchases';
 
 /** What a phone knows about an order or a top-up that it has opened. */
 export type Checkout = PurchaseKey & {
@@ -38,15 +31,6 @@ export type Checkout = PurchaseKey & {
 };
 
 export type TestCardName = keyof typeof TEST_CARDS;
-export type TopUpRequest = Partial<Omit<ApiRequest<'createTopUpQuote'>, 'esimId'>>;
-
-export function createTestCaller(esimIds: string[] = []): Caller {
-  return { uid: randomUUID(), esimIds, isOperator: false };
-}
-
-export function getCheckoutKey(checkoutUrl: string) {
-  return checkoutUrl.slice(checkoutUrl.lastIndexOf('/') + 1);
-}
 
 function buildCheckout(
   quote: Quote,
@@ -60,31 +44,29 @@ function buildCheckout(
 }
 
 /** Each step of a purchase on its own, so that a test can repeat, reorder or omit it. */
-export function createPurchaseSteps({ dependencies, payPal, clock }: TestBackend) {
+export function createPurchaseSteps(backend: TestBackend) {
+  const { dependencies, payPal, clock } = backend;
+
   /** The checkout's `caller` has redeemed the order's token. */
-  async function openOrder({
-    plan = TEST_PLAN,
-    email = `${randomUUID()}@example.com`,
-  }: { plan?: ApiRequest<'createQuote'>; email?: string } = {}) {
-    const caller = createTestCaller();
-    const quote = await createQuote(dependencies, caller, plan);
-    const request = { quoteId: quote.id, email, locale: TEST_LOCALE };
-    const { esimId, accessToken, checkoutUrl } = await createOrder(dependencies, caller, request);
+  async function openOrder(options?: OrderOptions) {
+    const { quote, checkoutUrl, esimId, uid, accessToken, email } = await createUnpaidOrder(
+      backend,
+      options,
+    );
+    const caller = createTestCaller([esimId], uid);
     await redeemToken(dependencies, caller, { accessToken });
-    const holder = { ...caller, esimIds: [esimId] };
-    return { ...buildCheckout(quote, checkoutUrl, esimId, holder), accessToken, email };
+    return { ...buildCheckout(quote, checkoutUrl, esimId, caller), accessToken, email };
   }
 
   async function openTopUp(
     { esimId, caller }: Pick<Checkout, 'esimId' | 'caller'>,
     additions: TopUpRequest,
   ) {
-    const request = { esimId, addGb: 0, addDays: 0, addStops: [], ...additions };
-    const quote = await createTopUpQuote(dependencies, caller, request);
-    const { checkoutUrl } = await createTopUp(dependencies, caller, {
-      quoteId: quote.id,
-      locale: TEST_LOCALE,
-    });
+    const { quote, checkoutUrl } = await createHolderTopUp(
+      backend,
+      { uid: caller.uid, esimId },
+      additions,
+    );
     return buildCheckout(quote, checkoutUrl, esimId, caller);
   }
 
@@ -140,6 +122,10 @@ export function createPurchaseSteps({ dependencies, payPal, clock }: TestBackend
     return checkout;
   }
 
+  async function buyEsim(options?: OrderOptions) {
+    return complete(await openOrder(options));
+  }
+
   /** Runs the payment job once a minute. */
   async function runJobForMinutes(minuteCount: number) {
     for (let minuteIndex = 0; minuteIndex < minuteCount; minuteIndex++) {
@@ -170,6 +156,7 @@ export function createPurchaseSteps({ dependencies, payPal, clock }: TestBackend
     deliverWebhooks,
     runTrigger,
     complete,
+    buyEsim,
     runJobForMinutes,
     runJobAfter,
     readPayment,

@@ -1,17 +1,13 @@
-import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { copyFlags, getAssetBuildOptions } from '@farhop/backend/scripts/buildOptions';
 import { createWebFunctions } from '@farhop/backend/src/functions/webFunctions';
-import { createOrder } from '@farhop/backend/src/services/purchases/createOrder';
-import { createQuote } from '@farhop/backend/src/services/quotes/createQuote';
 import { build } from 'esbuild';
 
 import { createTestBackend } from './createTestBackend';
 import { serveHttpFunction } from './serveHttpFunction';
-import { TEST_PLAN } from './testCatalog';
 
 /** The `web` function with its built assets, over a test backend. */
 export async function startTestWebsite() {
@@ -29,22 +25,12 @@ export async function startTestWebsite() {
   settings.assetDirectory = join(outputDirectory, 'assets');
   settings.checkout = { ...settings.checkout, applePayDomainAssociation: '7B227073' };
 
-  async function createUnpaidOrder() {
-    const caller = { uid: randomUUID(), esimIds: [], isOperator: false };
-    const quote = await createQuote(backend.dependencies, caller, TEST_PLAN);
-    return createOrder(backend.dependencies, caller, {
-      quoteId: quote.id,
-      email: 'traveller@example.com',
-      locale: { language: 'en', countryCode: 'GB' },
-    });
-  }
-
   async function close() {
     await Promise.all([server.close(), backend.close()]);
     await rm(outputDirectory, { recursive: true });
   }
 
-  return { backend, url: server.url, createUnpaidOrder, close };
+  return { backend, url: server.url, close };
 }
 
 export function postJson(url: string, body: object, headers: Record<string, string> = {}) {

@@ -1,4 +1,4 @@
-import type { Catalog, Country, Network } from '@farhop/core';
+import type { Catalog, Country, Locale, Network } from '@farhop/core';
 
 type NetworkRow = [name: string, pricePerGbCents: number, basePerDayCents: number];
 
@@ -47,3 +47,5 @@ export const TEST_PLAN = {
   dataGb: 5,
   days: 10,
 };
+
+export const TEST_LOCALE: Locale = { language: 'en', countryCode: 'GB' };

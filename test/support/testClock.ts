@@ -1,6 +1,6 @@
-export const TEST_START_TIME = Date.UTC(2027, 4, 3, 12);
+const TEST_START_TIME = Date.UTC(2027, 4, 3, 12);
 
-/** Stands still until a test moves it. */
+/** `getNow` is constant until a test calls `advance` or `set`. */
 export function createTestClock() {
   let now = TEST_START_TIME;
   return {

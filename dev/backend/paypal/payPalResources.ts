@@ -41,7 +41,7 @@ function buildPaymentSource(source: PaymentSource): object {
   };
 }
 
-export function buildCaptureResource({ order, capture }: CapturedOrder): Resource {
+function buildCaptureResource({ order, capture }: CapturedOrder): Resource {
   return {
     id: capture.id,
     status: capture.status,

@@ -7,7 +7,7 @@ import { FakePayPalError } from './fakePayPalError';
 
 const ORDER_LIFETIME_MS = 3 * HOUR_MS;
 
-export const WalletSchema = v.picklist(['paypal', 'applePay', 'googlePay']);
+const WalletSchema = v.picklist(['paypal', 'applePay', 'googlePay']);
 export const PaymentSourceSchema = v.union([
   v.object({
     cardNumber: v.pipe(

@@ -1,3 +1,4 @@
+import { removeGrant } from '@farhop/backend/src/services/access/removeGrant';
 import { revokeAccessTokens } from '@farhop/backend/src/services/access/revokeAccessTokens';
 import { runUsageJob } from '@farhop/backend/src/services/esims/runUsageJob';
 import { syncUsage } from '@farhop/backend/src/services/esims/syncUsage';
@@ -5,17 +6,22 @@ import { type Device, HOUR_MS, MINUTE_MS } from '@farhop/core';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { createActiveEsim, runUsageJobAfter, topUpTestEsim } from '../../support/esimScenarios';
-import { buyAndLinkTestEsim, linkTestCompanion, type TestPhone } from '../../support/linkTestPhone';
-import { readEmailKinds, readEventAlerts } from '../../support/readTestState';
+import {
+  buyAndLinkTestEsim,
+  linkTestCompanion,
+  linkTestPhone,
+  type TestPhone,
+} from '../../support/linkTestPhone';
+import { readEmailKinds, readEventAlerts, sendEmailsTo } from '../../support/readTestState';
+import { TEST_LOCALE } from '../../support/testCatalog';
 import { useTestBackend } from '../../support/useTestBackend';
 
 const backend = await useTestBackend();
 const { dependencies, clock, pushGateway } = backend;
 const { provider } = backend.carrier;
-const LOCALE = { language: 'en', countryCode: 'GB' } as const;
 
 function registerDevice({ uid }: TestPhone, overrides: Partial<Device> = {}) {
-  const device = { pushToken: uid, pushEnabled: true, locale: LOCALE, lastReadAt: 0 };
+  const device = { pushToken: uid, pushEnabled: true, locale: TEST_LOCALE, lastReadAt: 0 };
   return dependencies.db.devices.doc(uid).set({ ...device, platform: 'ios', ...overrides });
 }
 
@@ -32,6 +38,27 @@ describe('the data10 e-mail', () => {
     await runUsageJob(dependenciesWithoutPush);
     clock.advance(HOUR_MS);
     await runUsageJob(dependenciesWithoutPush);
+    expect(await readEmailKinds(backend, orderId)).toEqual(['data10', 'order']);
+  });
+
+  it('says that the data is used up after one report jumps to 100 %', async () => {
+    const { email } = await createActiveEsim(backend, 5000);
+
+    await runUsageJob(dependencies);
+
+    const subjects = (await sendEmailsTo(backend, email)).map(({ subject }) => subject);
+    expect(subjects.sort()).toEqual([
+      'Your data is used up: France – Italy',
+      'Your eSIM is ready: France – Italy',
+    ]);
+  });
+
+  it("is enqueued when only the buyer's former phone has turned alerts off", async () => {
+    const { orderId, accessToken, buyer } = await createActiveEsim(backend, 4500);
+    await registerDevice(buyer, { pushEnabled: false });
+    await registerDevice(await linkTestPhone(backend, accessToken));
+
+    await runUsageJob(dependencies);
     expect(await readEmailKinds(backend, orderId)).toEqual(['data10', 'order']);
   });
 
@@ -85,6 +112,14 @@ describe('remote push', () => {
     ]);
   });
 
+  it('sends only depleted after one report jumps to 100 %', async () => {
+    const { esimId, buyer } = await createActiveEsim(backend, 5000);
+    await registerDevice(buyer);
+
+    await runUsageJob(dependencies);
+    expect(getPushes(esimId).map(({ kind }) => kind)).toEqual(['depleted']);
+  });
+
   it('sends nothing when push is denied, and the event is still stored', async () => {
     const { esimId, buyer } = await createActiveEsim(backend);
     await registerDevice(buyer, { pushToken: null });
@@ -98,6 +133,15 @@ describe('remote push', () => {
     const { esimId, buyer } = await createActiveEsim(backend);
     await registerDevice(buyer);
     await revokeAccessTokens(dependencies, { esimId });
+
+    await runUsageJob(dependencies);
+    expect(getPushes(esimId)).toEqual([]);
+  });
+
+  it('sends nothing to a phone that has removed the eSIM', async () => {
+    const { esimId, buyer } = await createActiveEsim(backend);
+    await registerDevice(buyer);
+    await removeGrant(dependencies, buyer, { esimId });
 
     await runUsageJob(dependencies);
     expect(getPushes(esimId)).toEqual([]);

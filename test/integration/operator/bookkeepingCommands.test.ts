@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 
 import { buyTestEsim, payTestPurchase } from '../../support/buyTestEsim';
 import { useTestBackend } from '../../support/useTestBackend';
-import { createUnpaidOrder, createUnpaidTopUp } from './createPurchases';
+import { createUnpaidOrder, createUnpaidTopUp } from '../../support/unpaidPurchases';
 import { useOperatorCli } from './useOperatorCli';
 
 const backend = await useTestBackend();

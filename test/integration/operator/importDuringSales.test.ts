@@ -3,9 +3,10 @@ import { createQuote } from '@farhop/backend/src/services/quotes/createQuote';
 import { beforeEach, expect, it } from 'vitest';
 
 import { buyTestEsim, payTestPurchase } from '../../support/buyTestEsim';
+import { createTestCaller } from '../../support/createTestCaller';
 import { TEST_CATALOG, TEST_PLAN } from '../../support/testCatalog';
 import { useTestBackend } from '../../support/useTestBackend';
-import { createUnpaidOrder, createUnpaidTopUp } from './createPurchases';
+import { createUnpaidOrder, createUnpaidTopUp } from '../../support/unpaidPurchases';
 import { useOperatorCli } from './useOperatorCli';
 
 const backend = await useTestBackend();
@@ -14,11 +15,11 @@ const { runCommand, runJsonCommand, writeFile } = await useOperatorCli(backend);
 
 const HEADER = 'country,network,technology,price_per_gb,base_per_day';
 writeFile('doubled.csv', `${HEADER}\nFR,SFR,4G,2,0.40\nIT,Iliad,4G,2.40,0.40`);
+writeFile('greeceOnly.csv', `${HEADER}\nGR,Nova,4G,2,1`);
 writeFile('japanOnly.csv', `${HEADER}\nJP,KDDI,4G,9,1`);
 
-async function getQuoteTotal() {
-  const caller = { uid: 'traveller', esimIds: [], isOperator: false };
-  return (await createQuote(dependencies, caller, TEST_PLAN)).price.totalCents;
+async function getQuoteTotal(plan = TEST_PLAN) {
+  return (await createQuote(dependencies, createTestCaller(), plan)).price.totalCents;
 }
 
 beforeEach(async () => {
@@ -37,6 +38,21 @@ it('prices each quote during an import wholly at the old or wholly at the new pr
   totals.push(await getQuoteTotal());
 
   expect(new Set(totals)).toEqual(new Set([1000, 2000]));
+});
+
+it('refuses a network that an import has just removed', async () => {
+  await getQuoteTotal();
+  await runJsonCommand('import-prices japanOnly.csv');
+
+  await expect(getQuoteTotal()).rejects.toMatchObject({ code: 'unknownCountry' });
+});
+
+it('quotes a network that an import has just added', async () => {
+  await getQuoteTotal();
+  await runJsonCommand('import-prices greeceOnly.csv');
+
+  const stops = [{ countryCode: 'GR', networkIds: ['gr-nova'] }];
+  expect(await getQuoteTotal({ stops, dataGb: 1, days: 1 })).toBe(300);
 });
 
 it('honours an open quote after its networks leave the catalog', async () => {

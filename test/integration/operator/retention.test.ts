@@ -6,7 +6,7 @@ import { describe, expect, it } from 'vitest';
 
 import { buyTestEsim, payTestPurchase } from '../../support/buyTestEsim';
 import { useTestBackend } from '../../support/useTestBackend';
-import { createUnpaidOrder, createUnpaidTopUp } from './createPurchases';
+import { createUnpaidOrder, createUnpaidTopUp } from '../../support/unpaidPurchases';
 
 const backend = await useTestBackend({ settings: { emailRetentionDays: 30 } });
 const { dependencies } = backend;

@@ -3,14 +3,15 @@ import { afterAll, afterEach, expect, it } from 'vitest';
 
 import { TEST_CARDS } from '../../../dev/backend/paypal/testCards';
 import { postJson, startTestWebsite } from '../../support/startTestWebsite';
+import { createUnpaidOrder } from '../../support/unpaidPurchases';
 
-const { backend, createUnpaidOrder, close } = await startTestWebsite();
+const { backend, close } = await startTestWebsite();
 const { payPal, clock } = backend;
 afterAll(close);
 afterEach(() => payPal.clearFaults());
 
 async function startPayment(paymentMethod = 'card') {
-  const { checkoutUrl } = await createUnpaidOrder();
+  const { checkoutUrl } = await createUnpaidOrder(backend);
   const { payPalOrderId } = await (
     await postJson(`${checkoutUrl}/paypal-order`, { paymentMethod })
   ).json();
@@ -19,7 +20,7 @@ async function startPayment(paymentMethod = 'card') {
 }
 
 it("allows scripts from itself and the payment SDKs' hosts only", async () => {
-  const { checkoutUrl } = await createUnpaidOrder();
+  const { checkoutUrl } = await createUnpaidOrder(backend);
   const { headers } = await fetch(checkoutUrl);
   expect(headers.get('content-security-policy')).toContain(
     "script-src 'self' https://*.paypal.com https://*.paypalobjects.com https://sdk.farhop.example;",
@@ -27,7 +28,7 @@ it("allows scripts from itself and the payment SDKs' hosts only", async () => {
 });
 
 it('reveals neither the access token nor the e-mail address', async () => {
-  const { checkoutUrl, accessToken } = await createUnpaidOrder();
+  const { checkoutUrl, accessToken } = await createUnpaidOrder(backend);
   const html = await (await fetch(checkoutUrl)).text();
   expect(html).toContain('Pay €10.00');
   expect(checkoutUrl + html).not.toContain(accessToken);
@@ -68,7 +69,7 @@ it('captures when PayPal redirects to the return URL', async () => {
 });
 
 it('creates no PayPal order for an expired quote', async () => {
-  const { checkoutUrl } = await createUnpaidOrder();
+  const { checkoutUrl } = await createUnpaidOrder(backend);
   clock.advance(15 * MINUTE_MS);
   const response = await postJson(`${checkoutUrl}/paypal-order`, { paymentMethod: 'card' });
   expect(await response.json()).toEqual({ status: 'expired' });
@@ -81,7 +82,7 @@ it("refuses to capture another purchase's PayPal order", async () => {
 });
 
 it('refuses an unknown payment method', async () => {
-  const { checkoutUrl } = await createUnpaidOrder();
+  const { checkoutUrl } = await createUnpaidOrder(backend);
   const response = await postJson(`${checkoutUrl}/paypal-order`, { paymentMethod: 'cash' });
   expect([response.status, await response.json()]).toEqual([400, { code: 'invalidRequest' }]);
 });

@@ -1,12 +1,14 @@
 import { revokeAccessTokens } from '@farhop/backend/src/services/access/revokeAccessTokens';
 import { refundOrder } from '@farhop/backend/src/services/payments/refundOrder';
 import { MINUTE_MS } from '@farhop/core';
+import pMap from 'p-map';
 import { afterAll, describe, expect, it } from 'vitest';
 
 import { buyTestEsim } from '../../support/buyTestEsim';
 import { postJson, startTestWebsite } from '../../support/startTestWebsite';
+import { createUnpaidOrder } from '../../support/unpaidPurchases';
 
-const { backend, url, createUnpaidOrder, close } = await startTestWebsite();
+const { backend, url, close } = await startTestWebsite();
 afterAll(close);
 
 describe('static routes', () => {
@@ -98,7 +100,7 @@ describe('/esim', () => {
   });
 
   it('reports an order without an eSIM as preparing', async () => {
-    const { accessToken } = await createUnpaidOrder();
+    const { accessToken } = await createUnpaidOrder(backend);
     expect(await resolveLink(accessToken)).toEqual({ status: 'preparing' });
   });
 
@@ -117,7 +119,7 @@ describe('limits', () => {
   it('refuses the 1,201st request of a minute from one address only', async () => {
     const postFrom = async (address: string) =>
       (await postJson(`${url}/esim`, {}, { 'X-Forwarded-For': address })).status;
-    for (let requestCount = 0; requestCount < 1199; requestCount++) await postFrom('192.0.2.1');
+    await pMap(Array(1199).fill('192.0.2.1'), postFrom, { concurrency: 20 });
 
     expect([
       await postFrom('192.0.2.1'),

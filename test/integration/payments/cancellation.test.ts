@@ -4,7 +4,8 @@ import { DAY_MS } from '@farhop/core';
 import { describe, expect, it } from 'vitest';
 
 import { callFunction } from '../../support/callFunction';
-import { type Checkout, createPurchaseSteps, createTestCaller } from '../../support/purchaseSteps';
+import { createTestCaller } from '../../support/createTestCaller';
+import { type Checkout, createPurchaseSteps } from '../../support/purchaseSteps';
 import { DELIVERED, NOT_CHARGED, REFUNDED, usePaymentTest } from './usePaymentTest';
 
 const { backend, dependencies, provider, steps, getOutcome } = await usePaymentTest();
@@ -12,7 +13,6 @@ const functions = createPaymentFunctions(backend.context);
 
 const REFUNDED_TOP_UP = { capturedCents: [600], refundedCents: [600], isDelivered: false };
 
-const buyEsim = async () => steps.complete(await steps.openOrder());
 const cancelOrder = ({ esimId, caller }: Pick<Checkout, 'esimId' | 'caller'>) =>
   callFunction(functions.cancelOrder, { esimId }, caller);
 
@@ -29,7 +29,7 @@ async function addCompanion({ id: orderId, esimId }: Checkout) {
 
 describe('cancelOrder', () => {
   it("refunds the order and a companion's top-up for the buyer on a new phone", async () => {
-    const order = await buyEsim();
+    const order = await steps.buyEsim();
     const topUp = await steps.complete(
       await steps.openTopUp(await addCompanion(order), { addGb: 5 }),
     );
@@ -43,7 +43,7 @@ describe('cancelOrder', () => {
   });
 
   it('refunds once when it is repeated', async () => {
-    const order = await buyEsim();
+    const order = await steps.buyEsim();
 
     await cancelOrder(order);
     await cancelOrder(order);
@@ -52,7 +52,7 @@ describe('cancelOrder', () => {
   });
 
   it('refuses a companion', async () => {
-    const order = await buyEsim();
+    const order = await steps.buyEsim();
 
     await expect(cancelOrder(await addCompanion(order))).rejects.toMatchObject({
       details: { code: 'permissionDenied' },
@@ -61,7 +61,7 @@ describe('cancelOrder', () => {
   });
 
   it('refuses a stranger, even with the eSIM in the claim', async () => {
-    const order = await buyEsim();
+    const order = await steps.buyEsim();
     const stranger = { esimId: order.esimId, caller: createTestCaller([order.esimId]) };
 
     await expect(cancelOrder(stranger)).rejects.toMatchObject({
@@ -71,7 +71,7 @@ describe('cancelOrder', () => {
   });
 
   it('refuses after an installation that only the carrier knows of', async () => {
-    const order = await buyEsim();
+    const order = await steps.buyEsim();
     provider.install(order.esimId);
 
     await expect(cancelOrder(order)).rejects.toMatchObject({
@@ -82,7 +82,7 @@ describe('cancelOrder', () => {
   });
 
   it('succeeds until the end of the 30th day', async () => {
-    const order = await buyEsim();
+    const order = await steps.buyEsim();
     backend.clock.advance(30 * DAY_MS - 1);
 
     await cancelOrder(order);
@@ -91,7 +91,7 @@ describe('cancelOrder', () => {
   });
 
   it('refuses after 30 days', async () => {
-    const order = await buyEsim();
+    const order = await steps.buyEsim();
     backend.clock.advance(30 * DAY_MS);
 
     await expect(cancelOrder(order)).rejects.toMatchObject({
@@ -103,7 +103,7 @@ describe('cancelOrder', () => {
 
 describe('a cancellation that the carrier does not confirm', () => {
   it('is refunded by the job if the carrier did cancel', async () => {
-    const order = await buyEsim();
+    const order = await steps.buyEsim();
     provider.addFault({
       method: 'cancelEsim',
       mode: 'timeoutAfterApply',
@@ -120,7 +120,7 @@ describe('a cancellation that the carrier does not confirm', () => {
   });
 
   it('is dropped if the traveller installs the eSIM before the retry', async () => {
-    const order = await buyEsim();
+    const order = await steps.buyEsim();
     provider.addFault({
       method: 'cancelEsim',
       mode: 'unavailable',
@@ -140,7 +140,7 @@ describe('a cancellation that the carrier does not confirm', () => {
 
 describe('a cancellation that races a top-up', () => {
   it('prevents its capture', async () => {
-    const order = await buyEsim();
+    const order = await steps.buyEsim();
     const topUp = await steps.openTopUp(order, { addGb: 5 });
 
     await cancelOrder(order);
@@ -150,7 +150,7 @@ describe('a cancellation that races a top-up', () => {
   });
 
   it('refunds it if it is already captured', async () => {
-    const order = await buyEsim();
+    const order = await steps.buyEsim();
     const topUp = await steps.openTopUp(order, { addGb: 5 });
     await steps.pay(topUp);
 
@@ -162,7 +162,7 @@ describe('a cancellation that races a top-up', () => {
   });
 
   it('refunds it if the carrier has just applied it', async () => {
-    const order = await buyEsim();
+    const order = await steps.buyEsim();
     const topUp = await steps.openTopUp(order, { addGb: 5 });
     const topUpSlowly: typeof dependencies.esimProvider.topUp = async (...parameters) => {
       const result = await dependencies.esimProvider.topUp(...parameters);

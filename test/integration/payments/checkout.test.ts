@@ -7,22 +7,22 @@ import { MINUTE_MS } from '@farhop/core';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { createRepricedCatalog } from '../../support/createRepricedCatalog';
-import { createTestCaller, TEST_LOCALE } from '../../support/purchaseSteps';
-import { TEST_PLAN } from '../../support/testCatalog';
+import { createTestCaller } from '../../support/createTestCaller';
+import { TEST_PLAN, TEST_LOCALE } from '../../support/testCatalog';
 import { DELIVERED, NOT_CHARGED, usePaymentTest } from './usePaymentTest';
 
 const { backend, dependencies, steps, getOutcome } = await usePaymentTest();
 
 describe('an order', () => {
   it('charges the quoted total and delivers the plan', async () => {
-    const order = await steps.complete(await steps.openOrder());
+    const order = await steps.buyEsim();
 
     expect(getOutcome(order)).toEqual(DELIVERED);
     expect(await steps.readEsim(order)).toMatchObject({ totalMb: 5000, days: 10 });
   });
 
   it('keeps a history of its payment states', async () => {
-    const order = await steps.complete(await steps.openOrder());
+    const order = await steps.buyEsim();
 
     const { history } = await steps.readPayment(order);
     expect(history.map(({ state }) => state)).toEqual([
@@ -35,13 +35,13 @@ describe('an order', () => {
   });
 
   it('has a readable order number', async () => {
-    const order = await steps.complete(await steps.openOrder());
+    const order = await steps.buyEsim();
 
     expect((await steps.readEsim(order))?.orderNumber).toMatch(/^FH-[2-9A-Z]{5}-[2-9A-Z]{5}$/);
   });
 
   it('stores no e-mail address, token or checkout key where a companion can read it', async () => {
-    const order = await steps.complete(await steps.openOrder());
+    const order = await steps.buyEsim();
 
     const document = await dependencies.db.firestore.doc(`orders/${order.id}`).get();
     for (const secret of [order.email, order.accessToken, order.checkoutKey]) {
@@ -136,7 +136,7 @@ describe('a browser that closes after the approval', () => {
       isVoided: true,
     });
 
-    const secondOrder = await steps.complete(await steps.openOrder());
+    const secondOrder = await steps.buyEsim();
     await steps.deliverWebhooks(firstOrder);
 
     expect(getOutcome(firstOrder)).toEqual(NOT_CHARGED);

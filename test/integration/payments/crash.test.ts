@@ -31,8 +31,6 @@ async function crashAtEveryStep(
 const completePurchase = (crashingBackend: TestBackend, checkout: Checkout) =>
   createPurchaseSteps(crashingBackend).complete(checkout);
 
-const buyEsim = async () => steps.complete(await steps.openOrder());
-
 describe('a crash between any two steps, with no webhook afterwards', () => {
   it('leaves an order either uncharged or delivered', async () => {
     const orders = await crashAtEveryStep(steps.openOrder, completePurchase);
@@ -47,7 +45,7 @@ describe('a crash between any two steps, with no webhook afterwards', () => {
 
   it('leaves a top-up either uncharged or applied once, and the eSIM unlocked', async () => {
     const topUps = await crashAtEveryStep(
-      async () => steps.openTopUp(await buyEsim(), { addGb: 5 }),
+      async () => steps.openTopUp(await steps.buyEsim(), { addGb: 5 }),
       completePurchase,
     );
 
@@ -62,7 +60,7 @@ describe('a crash between any two steps, with no webhook afterwards', () => {
   });
 
   it("completes a buyer's cancellation once it is recorded", async () => {
-    const orders = await crashAtEveryStep(buyEsim, (crashingBackend, { caller, esimId }) =>
+    const orders = await crashAtEveryStep(steps.buyEsim, (crashingBackend, { caller, esimId }) =>
       cancelOrder(crashingBackend.dependencies, caller, { esimId }),
     );
 
@@ -74,7 +72,7 @@ describe('a crash between any two steps, with no webhook afterwards', () => {
   it("completes the job's refund of an undelivered order", async () => {
     provider.addFault({ method: 'create', mode: 'timeoutAfterApply' });
 
-    const orders = await crashAtEveryStep(buyEsim, async (crashingBackend) => {
+    const orders = await crashAtEveryStep(steps.buyEsim, async (crashingBackend) => {
       backend.clock.advance(10 * MINUTE_MS);
       await runPaymentJob(crashingBackend.dependencies);
       await steps.runJobForMinutes(3);

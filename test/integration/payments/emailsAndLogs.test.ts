@@ -20,7 +20,7 @@ describe('the e-mails of a purchase', () => {
   it('go only to the address that was corrected after a decline', async () => {
     await steps.pay(await steps.openOrder({ email: 'ana@exmaple.com' }), 'declined');
 
-    await steps.complete(await steps.openOrder({ email: 'ana@example.com' }));
+    await steps.buyEsim({ email: 'ana@example.com' });
     await runEmailJob(dependencies);
 
     expect(findMessages('ana@exmaple.com')).toHaveLength(0);
@@ -28,7 +28,7 @@ describe('the e-mails of a purchase', () => {
   });
 
   it('follow later when SMTP is down, without delaying the eSIM', async () => {
-    const order = await steps.complete(await steps.openOrder());
+    const order = await steps.buyEsim();
     await runEmailJobWithoutSmtp();
     expect(await steps.readEsim(order)).toBeDefined();
     expect(findMessages(order.email)).toHaveLength(0);

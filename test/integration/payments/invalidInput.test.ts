@@ -5,8 +5,9 @@ import { MINUTE_MS } from '@farhop/core';
 import { beforeAll, describe, expect, it } from 'vitest';
 
 import { callFunction, type TestCaller } from '../../support/callFunction';
-import { type Checkout, createTestCaller, TEST_LOCALE } from '../../support/purchaseSteps';
-import { TEST_CATALOG, TEST_PLAN } from '../../support/testCatalog';
+import { createTestCaller } from '../../support/createTestCaller';
+import type { Checkout } from '../../support/purchaseSteps';
+import { TEST_CATALOG, TEST_PLAN, TEST_LOCALE } from '../../support/testCatalog';
 import { usePaymentTest } from './usePaymentTest';
 
 const { backend, dependencies, steps } = await usePaymentTest();
@@ -49,7 +50,7 @@ async function expectRefusal(
 
 let order: Checkout;
 beforeAll(async () => {
-  order = await steps.complete(await steps.openOrder());
+  order = await steps.buyEsim();
 });
 
 const createPlanQuote = (caller: TestCaller) =>

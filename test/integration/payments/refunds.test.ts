@@ -17,14 +17,13 @@ const {
   findReviewReasons,
 } = await usePaymentTest();
 
-const buyEsim = async () => steps.complete(await steps.openOrder());
 const refundAsOperator = ({ id }: Checkout) =>
   refundOrder(dependencies, { orderId: id, reason: 'cancelledByOperator' });
 const getLastRefundId = (checkout: Checkout) => getCapture(checkout).refunds.at(-1)?.id ?? '';
 
 describe("the operator's refund", () => {
   it('cancels an installed eSIM and refunds the order and its top-ups', async () => {
-    const order = await buyEsim();
+    const order = await steps.buyEsim();
     const topUp = await steps.complete(await steps.openTopUp(order, { addGb: 5 }));
     provider.install(order.esimId);
 
@@ -39,7 +38,7 @@ describe("the operator's refund", () => {
   });
 
   it('refunds once when it is repeated', async () => {
-    const order = await buyEsim();
+    const order = await steps.buyEsim();
 
     await refundAsOperator(order);
     await refundAsOperator(order);
@@ -54,7 +53,7 @@ describe("the operator's refund", () => {
   });
 
   it('is only confirmed by its own event', async () => {
-    const order = await buyEsim();
+    const order = await steps.buyEsim();
     await refundAsOperator(order);
 
     await steps.deliverWebhooks(order);
@@ -69,7 +68,7 @@ describe("the operator's refund", () => {
 
 describe('a refund that does not complete at once', () => {
   async function refundWithFault(mode: 'timeoutAfterApply' | 'refundFailed' | 'refundPending') {
-    const order = await buyEsim();
+    const order = await steps.buyEsim();
     payPal.addFault({ method: 'refundCapture', mode, customId: order.customId, count: 1 });
     expect((await refundAsOperator(order)).payment.state).toBe('refunding');
     return order;
@@ -113,7 +112,7 @@ describe('a refund that does not complete at once', () => {
   });
 
   it('is made when a pending refund from outside the pipeline fails', async () => {
-    const order = await buyEsim();
+    const order = await steps.buyEsim();
     payPal.addFault({
       method: 'refundCapture',
       mode: 'refundPending',
@@ -143,7 +142,7 @@ describe('a refund or reversal made at PayPal', () => {
   it.each(['refundAtPayPal', 'reverseCapture'] as const)(
     'cancels the eSIM after a full %s',
     async (method) => {
-      const order = await buyEsim();
+      const order = await steps.buyEsim();
 
       payPal[method](getCapture(order).id);
       await steps.deliverWebhooks(order);
@@ -171,7 +170,7 @@ describe('a refund or reversal made at PayPal', () => {
   });
 
   it('keeps the eSIM and lists a partial refund until the operator dismisses it', async () => {
-    const order = await buyEsim();
+    const order = await steps.buyEsim();
 
     payPal.refundAtPayPal(getCapture(order).id, 300);
     await steps.deliverWebhooks(order);
@@ -183,7 +182,7 @@ describe('a refund or reversal made at PayPal', () => {
   });
 
   it('cancels the eSIM when partial refunds add up to the total', async () => {
-    const order = await buyEsim();
+    const order = await steps.buyEsim();
 
     for (const amountCents of [300, 700]) {
       payPal.refundAtPayPal(getCapture(order).id, amountCents);
@@ -195,7 +194,7 @@ describe('a refund or reversal made at PayPal', () => {
   });
 
   it('keeps the eSIM and lists a refunded top-up', async () => {
-    const order = await buyEsim();
+    const order = await steps.buyEsim();
     const topUp = await steps.complete(await steps.openTopUp(order, { addGb: 5 }));
 
     payPal.reverseCapture(getCapture(topUp).id);
@@ -206,7 +205,7 @@ describe('a refund or reversal made at PayPal', () => {
   });
 
   it("lists a reversed order's top-ups, which the operator can then refund", async () => {
-    const order = await buyEsim();
+    const order = await steps.buyEsim();
     const topUp = await steps.complete(await steps.openTopUp(order, { addGb: 5 }));
     payPal.reverseCapture(getCapture(order).id);
     await steps.deliverWebhooks(order);

@@ -36,7 +36,7 @@ describe("the simulation's audit", () => {
   });
 
   it('reports a capture that is both delivered and refunded', async () => {
-    const order = await steps.complete(await steps.openOrder());
+    const order = await steps.buyEsim();
     payPal.refundAtPayPal(getCapture(order).id);
 
     expect(await auditOrder(order)).toContain(`${order.customId}: both delivered and refunded`);

@@ -1,17 +1,17 @@
+import { syncUsage } from '@farhop/backend/src/services/esims/syncUsage';
 import { DAY_MS, getEsimStatus, MINUTE_MS } from '@farhop/core';
 import { describe, expect, it } from 'vitest';
 
+import { readEventAlerts } from '../../support/readTestState';
 import { TEST_PLAN } from '../../support/testCatalog';
 import { DELIVERED, NOT_CHARGED, usePaymentTest } from './usePaymentTest';
 
 const { backend, provider, steps, getOutcome, findCarrierEsim } = await usePaymentTest();
 const { clock } = backend;
 
-const buyEsim = async (plan = TEST_PLAN) => steps.complete(await steps.openOrder({ plan }));
-
 describe('a top-up', () => {
   it('extends the days, and sets no expiry, before the first connection', async () => {
-    const order = await buyEsim();
+    const order = await steps.buyEsim();
 
     const topUp = await steps.complete(await steps.openTopUp(order, { addGb: 5, addDays: 5 }));
 
@@ -22,7 +22,7 @@ describe('a top-up', () => {
   });
 
   it('makes a depleted eSIM active again with the same profile', async () => {
-    const order = await buyEsim();
+    const order = await steps.buyEsim();
     const { iccid, qrPayload } = (await steps.readEsim(order)) ?? {};
     provider.useData(order.esimId, 5000);
 
@@ -34,7 +34,7 @@ describe('a top-up', () => {
   });
 
   it('starts added days at the payment after expiry', async () => {
-    const order = await buyEsim();
+    const order = await steps.buyEsim();
     provider.attach(order.esimId);
     clock.advance(30 * DAY_MS);
 
@@ -46,7 +46,7 @@ describe('a top-up', () => {
   });
 
   it('stores the expiry that the carrier applied before a timeout', async () => {
-    const order = await buyEsim();
+    const order = await steps.buyEsim();
     provider.attach(order.esimId);
     clock.advance(30 * DAY_MS);
     provider.addFault({
@@ -64,8 +64,23 @@ describe('a top-up', () => {
     );
   });
 
+  it('does not repeat a lastDay event that fires between its payment and its delivery', async () => {
+    const order = await steps.buyEsim();
+    provider.attach(order.esimId);
+    clock.advance(9 * DAY_MS - MINUTE_MS);
+    const topUp = await steps.openTopUp(order, { addGb: 1 });
+    await steps.pay(topUp);
+    await steps.deliverWebhooks(topUp);
+    clock.advance(MINUTE_MS);
+    await syncUsage(backend.dependencies, order.esimId);
+
+    await steps.runTrigger(topUp);
+
+    expect(await readEventAlerts(backend, order.esimId)).toEqual({ live_0: true, lastDay_0: true });
+  });
+
   it('needs added days after expiry', async () => {
-    const order = await buyEsim();
+    const order = await steps.buyEsim();
     provider.attach(order.esimId);
     clock.advance(10 * DAY_MS);
 
@@ -75,7 +90,7 @@ describe('a top-up', () => {
   });
 
   it("prices an added country for the carrier's current balance only", async () => {
-    const order = await buyEsim();
+    const order = await steps.buyEsim();
     provider.useData(order.esimId, 4000);
     clock.advance(6 * DAY_MS);
 
@@ -88,7 +103,7 @@ describe('a top-up', () => {
   });
 
   it('is not charged when the eSIM expires between quote and capture', async () => {
-    const order = await buyEsim();
+    const order = await steps.buyEsim();
     provider.attach(order.esimId);
     clock.advance(10 * DAY_MS - MINUTE_MS);
     const topUp = await steps.openTopUp(order, { addGb: 1 });
@@ -99,7 +114,7 @@ describe('a top-up', () => {
   });
 
   it('unlocks the eSIM when it is declined', async () => {
-    const order = await buyEsim();
+    const order = await steps.buyEsim();
 
     await steps.pay(await steps.openTopUp(order, { addGb: 1 }), 'declined');
 
@@ -109,7 +124,7 @@ describe('a top-up', () => {
 
 describe('two phones that top up at once', () => {
   async function topUpAtOnce(plan: typeof TEST_PLAN) {
-    const order = await buyEsim(plan);
+    const order = await steps.buyEsim({ plan });
     const otherPhone = await steps.addHolder(order);
     const topUps = [
       await steps.openTopUp(order, { addGb: 5 }),
@@ -151,7 +166,7 @@ describe('two phones that top up at once', () => {
   });
 
   it('are not charged for a quote from before the other top-up', async () => {
-    const order = await buyEsim();
+    const order = await steps.buyEsim();
     const staleTopUp = await steps.openTopUp(order, { addGb: 1 });
     await steps.complete(await steps.openTopUp(await steps.addHolder(order), { addGb: 1 }));
 
@@ -163,7 +178,7 @@ describe('a top-up that the carrier never confirms', () => {
   it.each(['unavailable', 'timeoutAfterApply'] as const)(
     'is refunded after %s, and the eSIM keeps its totals',
     async (mode) => {
-      const order = await buyEsim();
+      const order = await steps.buyEsim();
       provider.addFault({ method: 'topUp', mode, esimId: order.esimId });
       const topUp = await steps.complete(await steps.openTopUp(order, { addGb: 5 }));
 
@@ -185,7 +200,7 @@ describe('a top-up that the carrier never confirms', () => {
   );
 
   it('blocks the next top-up until the carrier has cancelled it', async () => {
-    const order = await buyEsim();
+    const order = await steps.buyEsim();
     provider.addFault({
       method: 'topUp',
       mode: 'timeoutAfterApply',
