@@ -22,8 +22,10 @@ const MESSAGE_BY_ERROR_CODE = new Map([
 ]);
 
 function rethrowWithExplanation(error: unknown): never {
-  const message = error instanceof FirebaseError && MESSAGE_BY_ERROR_CODE.get(error.code);
-  throw message ? new Error(message, { cause: error }) : error;
+  if (!(error instanceof FirebaseError)) throw error;
+  // The SDK appends the HTTP status to the server's message.
+  const message = MESSAGE_BY_ERROR_CODE.get(error.code) ?? error.message.replace(/ \[\d+\]$/, '');
+  throw new Error(message, { cause: error });
 }
 
 export async function signInOperator(
