@@ -13,7 +13,7 @@ const TEXT_PROP_PATTERN =
 const DEV_IMPORTS = ['@farhop/dev-*', '**/dev/**'];
 const TEST_IMPORTS = ['**/test/**'];
 const MOBILE_IMPORTS = ['@farhop/mobile', '**/mobile/**'];
-const BACKEND_IMPORTS = ['@farhop/backend', '**/backend/**'];
+const BACKEND_IMPORTS = ['@farhop/backend', '**/backend/src/**', '**/backend/cli/**'];
 
 /** Imports point one way: test suites → dev → test/fakes → mobile, backend → core. */
 function forbidImports(files, group) {
@@ -90,6 +90,10 @@ export default defineConfig(
       '@typescript-eslint/no-unsafe-return': 'off',
       '@typescript-eslint/unbound-method': 'off',
     },
+  },
+  {
+    files: ['mobile/src/navigation/screenLoaders.ts'],
+    rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['^\\.\\./screens/'] }] },
   },
   {
     files: ['backend/**/*.tsx', 'dev/backend/**/*.tsx'],

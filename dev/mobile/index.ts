@@ -10,6 +10,4 @@ import { createDevServices } from './devServices';
 const services = createDevServices();
 
 registerSystemHandlers(services);
-registerRootComponent(() =>
-  createElement(AppWrapper, { children: createElement(App, { services }) }),
-);
+registerRootComponent(() => createElement(AppWrapper, null, createElement(App, { services })));

@@ -45,3 +45,14 @@ it('follows the number format of the shop country', async () => {
 it('selects the plural form by count', () => {
   expect([1, 2].map((count) => t('common.days', { count }))).toEqual(['1 day', '2 days']);
 });
+
+it.each([
+  ['GB', '19 Jan, 04:37'],
+  ['US', 'Jan 19, 4:37 AM'],
+])('writes the time beside a date as it does alone in %s', async (countryCode, expectedText) => {
+  const localizer = await loadLocalizer({ language: 'en', countryCode });
+
+  const text = localizer.formatter.formatDateTime(new Date(2027, 0, 19, 4, 37).getTime());
+
+  expect(text.replace(/\s/g, ' ')).toBe(expectedText);
+});

@@ -32,7 +32,6 @@ export type Formatter = {
   formatRouteTitle: (stops: Route) => string;
 };
 
-const TIME_OPTIONS = { hour: 'numeric', minute: '2-digit' } as const;
 const DATE_OPTIONS = { day: 'numeric', month: 'short' } as const;
 
 export function getLocaleTag({ language, countryCode }: Locale): string {
@@ -75,6 +74,12 @@ export function createFormatter(locale: Locale, t: TFunction): Formatter {
     return normalizeIntlText(format.format(timestamp));
   }
 
+  /** A 24-hour clock pads the hour ("04:37"); a 12-hour clock does not ("4:37 AM"). */
+  function getTimeOptions(): Intl.DateTimeFormatOptions {
+    const { hour12 } = new Intl.DateTimeFormat(localeTag, { hour: 'numeric' }).resolvedOptions();
+    return { hour: hour12 ? 'numeric' : '2-digit', minute: '2-digit' };
+  }
+
   function formatCountry(countryCode: string): string {
     return getCountryName(countryCode, locale.language);
   }
@@ -85,10 +90,11 @@ export function createFormatter(locale: Locale, t: TFunction): Formatter {
     formatCompactMoney: (cents, currency) =>
       formatCurrency(cents, currency, cents % CENTS_PER_UNIT === 0 ? 0 : 2),
     formatGb: (dataMb) => formatNumber(roundDownToGb(dataMb)),
-    formatTime: (timestamp) => formatTimestamp(timestamp, { timeStyle: 'short' }),
+    formatTime: (timestamp) => formatTimestamp(timestamp, getTimeOptions()),
     formatDate: (timestamp) => formatTimestamp(timestamp, DATE_OPTIONS),
     formatFullDate: (timestamp) => formatTimestamp(timestamp, { ...DATE_OPTIONS, year: 'numeric' }),
-    formatDateTime: (timestamp) => formatTimestamp(timestamp, { ...DATE_OPTIONS, ...TIME_OPTIONS }),
+    formatDateTime: (timestamp) =>
+      formatTimestamp(timestamp, { ...DATE_OPTIONS, ...getTimeOptions() }),
     formatWeekday: (timestamp) => formatTimestamp(timestamp, { weekday: 'long' }),
     formatList: (items) => items.join(t('common.listSeparator')),
     formatCountry,

@@ -3,7 +3,7 @@ import { useLocalizerStore } from '@farhop/mobile/src/lib/localization';
 import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
 import { View } from 'react-native';
 
-type Props = { children: ReactNode };
+type Props = { children?: ReactNode };
 
 /**
  * On a phone the `direction` style is enough. react-native-web resolves start and end from a `dir`
