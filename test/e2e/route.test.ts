@@ -38,6 +38,19 @@ test('a stop is reordered by dragging its handle', async ({ page }) => {
   await expect(getStops(page)).toContainText(['Spain', 'France', 'Portugal']);
 });
 
+test('a stop that is held at the edge scrolls the route', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await startRoute(page, 'Portugal, Spain, France, Austria, Germany, Poland, Sweden, Italy');
+
+  await page.getByTestId('drag-handle-PT').hover();
+  await page.mouse.down();
+  await page.mouse.move(40, 560, { steps: 10 });
+  await expect(page.getByTestId('drag-handle-IT')).toBeInViewport();
+  await page.mouse.up();
+
+  await expect(getStops(page)).toContainText(['Spain', 'France', 'Portugal']);
+});
+
 test('a stop is removed with a swipe and restored with Undo', async ({ page }) => {
   await startRoute(page, 'Portugal, Spain, France');
 

@@ -6,13 +6,10 @@ import {
   type StopSelection,
 } from '@farhop/core';
 import type { ReactElement } from 'react';
-import Sortable, {
-  type SortableGridProps,
-  type SortableGridRenderItemInfo,
-} from 'react-native-sortables';
+import type { PanGesture } from 'react-native-gesture-handler';
 
-import { playHaptic } from '../../lib/haptics';
-import { spacing } from '../../theme';
+import ReorderableList from '../reorder/ReorderableList';
+import type { ScrollRef } from '../reorder/useRowDrag';
 import NetworkChecklist, { type RoutePricing } from './NetworkChecklist';
 import StopCard from './StopCard';
 import SwipeToRemove from './SwipeToRemove';
@@ -22,7 +19,7 @@ type Props = {
   onChange: (stops: StopSelection[]) => void;
   onRemove: (countryCode: string) => void;
   /** The enclosing scroll view, which scrolls when a stop is dragged to its edge. */
-  scrollRef?: SortableGridProps<Stop>['scrollableRef'];
+  scrollRef?: ScrollRef;
 };
 
 const getStopKey = (stop: Stop): string => stop.countryCode;
@@ -35,12 +32,13 @@ export default function RouteList({ pricing, onChange, onRemove, scrollRef }: Pr
     onChange(moveStop(selections, fromIndex, toIndex));
   }
 
-  function renderStop({ item: stop, index }: SortableGridRenderItemInfo<Stop>): ReactElement {
+  function renderStop(stop: Stop, index: number, dragGesture: PanGesture): ReactElement {
     const handleRemove = (): void => onRemove(stop.countryCode);
     return (
       <SwipeToRemove onRemove={handleRemove}>
         <StopCard
           stop={stop}
+          dragGesture={dragGesture}
           onMoveUp={index > 0 ? () => handleMove(index, index - 1) : undefined}
           onMoveDown={index < stops.length - 1 ? () => handleMove(index, index + 1) : undefined}
           onRemove={handleRemove}
@@ -56,22 +54,12 @@ export default function RouteList({ pricing, onChange, onRemove, scrollRef }: Pr
   }
 
   return (
-    <Sortable.Grid
-      data={stops}
-      keyExtractor={getStopKey}
+    <ReorderableList
+      items={stops}
+      getKey={getStopKey}
       renderItem={renderStop}
-      rowGap={spacing.sm}
-      customHandle
-      dragActivationDelay={0}
-      activeItemScale={1.03}
-      inactiveItemOpacity={1}
-      enableActiveItemSnap={false}
-      overDrag="vertical"
-      itemEntering={null}
-      itemExiting={null}
-      scrollableRef={scrollRef}
-      onOrderChange={() => playHaptic('reorder')}
-      onDragEnd={({ fromIndex, toIndex }) => handleMove(fromIndex, toIndex)}
+      onMove={handleMove}
+      scrollRef={scrollRef}
     />
   );
 }

@@ -1,8 +1,8 @@
 import type { Stop } from '@farhop/core';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { type AccessibilityActionEvent, View } from 'react-native';
+import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
 
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { createUseStyles, durationsMs, radii, sizes, spacing } from '../../theme';
@@ -15,6 +15,7 @@ import Touchable from '../common/Touchable';
 
 type Props = {
   stop: Stop;
+  dragGesture: PanGesture;
   /** Undefined for the first stop. */
   onMoveUp?: () => void;
   /** Undefined for the last stop. */
@@ -26,6 +27,7 @@ type Props = {
 
 export default function StopCard({
   stop,
+  dragGesture,
   onMoveUp,
   onMoveDown,
   onRemove,
@@ -50,11 +52,15 @@ export default function StopCard({
   return (
     <View style={styles.card}>
       <View style={styles.header}>
-        <Sortable.Handle>
-          <View testID={`drag-handle-${stop.countryCode}`} style={styles.handle}>
+        <GestureDetector gesture={dragGesture}>
+          <View
+            collapsable={false}
+            testID={`drag-handle-${stop.countryCode}`}
+            style={styles.handle}
+          >
             <Icon name="reorder-two-outline" color="mutedText" />
           </View>
-        </Sortable.Handle>
+        </GestureDetector>
         <Touchable
           label={formatter.formatList([countryName, networkNames])}
           aria-expanded={isExpanded}
