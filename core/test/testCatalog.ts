@@ -15,7 +15,9 @@ export const MOVISTAR = createTestNetwork('ES', 'Movistar', 160, 12);
 export const ORANGE = createTestNetwork('ES', 'Orange', 100, 10);
 export const VODAFONE = createTestNetwork('ES', 'Vodafone', 80, 30);
 
-const OTHER_COUNTRY_CODES = ['FR', 'IT', 'DE', 'AT', 'JP', 'ID', 'CN', 'US'];
+function createCountry(code: string, name: string, pricePerGbCents = 100, basePerDayCents = 10) {
+  return { code, networks: [createTestNetwork(code, name, pricePerGbCents, basePerDayCents)] };
+}
 
 /** Spain has three networks, of which Orange is the cheapest for 5 GB and 10 days. */
 export const TEST_CATALOG: Catalog = {
@@ -25,9 +27,13 @@ export const TEST_CATALOG: Catalog = {
   countries: [
     { code: 'PT', networks: [NOS] },
     { code: 'ES', networks: [MOVISTAR, ORANGE, VODAFONE] },
-    ...OTHER_COUNTRY_CODES.map((code) => ({
-      code,
-      networks: [createTestNetwork(code, 'Telecom', 100, 10)],
-    })),
+    createCountry('FR', 'Bouygues'),
+    createCountry('IT', 'WindTre'),
+    createCountry('GR', 'Cosmote'),
+    createCountry('DE', 'O2'),
+    createCountry('IE', 'Three'),
+    createCountry('JP', 'SoftBank', 200, 30),
+    createCountry('US', 'Verizon', 200, 30),
+    createCountry('TH', 'AIS', 150, 20),
   ],
 };

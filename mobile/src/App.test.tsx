@@ -11,6 +11,7 @@ import {
   TEST_ACCESS_TOKEN,
 } from '../test/fakeServices';
 import { launchApp } from '../test/renderApp';
+import { findHeading } from '../test/screenQueries';
 import { actAsync } from '../test/testEvents';
 import { createTestOrder } from '../test/testPurchases';
 import { writeGrant } from './lib/esims/esimStorage';
@@ -27,7 +28,6 @@ const denial = new CodedError('permissionDenied', 'denied');
 
 let services: FakeServices;
 
-const findHeading = (name: string) => screen.findByRole('heading', { name });
 const findShop = () => screen.findByRole('button', { name: /^Search/ });
 
 beforeEach(() => {

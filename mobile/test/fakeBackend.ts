@@ -1,7 +1,7 @@
 import type { ApiFunctionName, Catalog, Esim, NotificationEvent, Purchase } from '@farhop/core';
+import { TEST_CATALOG } from '@farhop/core/test/testCatalog';
 
 import type { Backend, Observer } from '../src/lib/backend/backend';
-import { testCatalog } from './testCatalog';
 
 /** Values by id, with the observers of each. */
 function createFakeDocuments<Value>(missingValue: Value) {
@@ -29,7 +29,7 @@ function createFakeDocuments<Value>(missingValue: Value) {
 }
 
 /** An in-memory `Backend`. A test defines each callable function that it needs on `functions`. */
-export function createFakeBackend(catalog: Catalog | null = testCatalog) {
+export function createFakeBackend(catalog: Catalog | null = TEST_CATALOG) {
   const esims = createFakeDocuments<Esim | null>(null);
   const purchases = createFakeDocuments<Purchase | null>(null);
   const events = createFakeDocuments<NotificationEvent[]>([]);

@@ -7,8 +7,7 @@ import {
   resolveStops,
 } from '@farhop/core';
 import { createTestEsim } from '@farhop/core/test/createTestEsim';
-
-import { testCatalog } from './testCatalog';
+import { TEST_CATALOG } from '@farhop/core/test/testCatalog';
 
 /** Portugal and Italy with 10 GB and 10 days, which costs 1,200 cents. */
 export const TEST_PLAN = {
@@ -22,13 +21,13 @@ export const TEST_PLAN = {
 
 /** What the server answers to `createQuote`. */
 export function createTestQuote(request: ApiRequest<'createQuote'> = TEST_PLAN): PlanQuote {
-  const plan = { ...request, stops: resolveStops(testCatalog, request.stops) };
+  const plan = { ...request, stops: resolveStops(TEST_CATALOG, request.stops) };
   return {
     ...plan,
     kind: 'order',
     id: createTestEsim().orderId,
     price: calculatePlanPrice(plan),
-    currency: testCatalog.currency,
+    currency: TEST_CATALOG.currency,
     expiresAt: Date.now() + QUOTE_LIFETIME_MS,
   };
 }

@@ -8,8 +8,7 @@ import {
   type TopUpQuote,
 } from '@farhop/core';
 import { createTestEsim } from '@farhop/core/test/createTestEsim';
-
-import { testCatalog } from './testCatalog';
+import { TEST_CATALOG } from '@farhop/core/test/testCatalog';
 
 export const TEST_TOP_UP_ID = '33333333-3333-4333-8333-333333333333';
 
@@ -18,14 +17,14 @@ export function createTestTopUpQuote(
   esim: Esim,
   request: Omit<ApiRequest<'createTopUpQuote'>, 'esimId'>,
 ): TopUpQuote {
-  const additions = { ...request, addStops: resolveStops(testCatalog, request.addStops) };
+  const additions = { ...request, addStops: resolveStops(TEST_CATALOG, request.addStops) };
   return {
     ...additions,
     kind: 'topUp',
     id: TEST_TOP_UP_ID,
     esimId: esim.id,
     planRevision: esim.planRevision,
-    price: calculateEsimTopUpPrice(esim, testCatalog, additions, Date.now()),
+    price: calculateEsimTopUpPrice(esim, TEST_CATALOG, additions, Date.now()),
     currency: esim.currency,
     expiresAt: Date.now() + QUOTE_LIFETIME_MS,
   };

@@ -24,7 +24,7 @@ describe('addCountries', () => {
   it.each([
     ['a duplicate', 'PT ES PT', 'PT ES'],
     ['a country outside the catalog', 'PT HK ES', 'PT ES'],
-    ['a 9th country', 'PT ES FR IT DE AT JP ID CN', 'PT ES FR IT DE AT JP ID'],
+    ['a 9th country', 'PT ES FR IT GR DE IE JP US', 'PT ES FR IT GR DE IE JP'],
   ])('skips %s', (_title, countryCodes, expectedCodes) => {
     expect(joinCodes(createStops(countryCodes))).toBe(expectedCodes);
   });

@@ -1,10 +1,11 @@
 import { type AccessLevel, CodedError, DAY_MS, type Esim } from '@farhop/core';
 import { createTestEsim, TEST_NOW } from '@farhop/core/test/createTestEsim';
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices, linkTestEsim, TEST_ACCESS_TOKEN } from '../../test/fakeServices';
 import { renderStack } from '../../test/renderApp';
+import { pressButtons } from '../../test/screenQueries';
 import { createTestOrder, TEST_PLAN } from '../../test/testPurchases';
 import { createTestTopUp } from '../../test/testTopUps';
 import { ConnectionError } from '../lib/backend/connectionError';
@@ -42,9 +43,6 @@ async function renderManage(overrides: Partial<Esim> = {}, accessLevel: AccessLe
 }
 
 /** Presses each button in turn. A row's name continues with a comma and its subtitle. */
-async function pressButtons(...names: (string | RegExp)[]) {
-  for (const name of names) await fireEventAsync.press(await screen.findByRole('button', { name }));
-}
 
 async function expectText(text: string | RegExp) {
   expect(await screen.findByText(text)).toBeOnTheScreen();
@@ -101,6 +99,17 @@ describe('order details', () => {
 
     await expectText('One eSIM for your whole trip');
     expect(services.secureItems.size).toBe(0);
+  });
+
+  it('removes this phone’s grant on the server too', async () => {
+    const { services } = await renderManage();
+    const removeGrant = jest.fn(() => ({}));
+    services.backend.functions.removeGrant = removeGrant;
+
+    await pressButtons(/^Remove from this phone,/, 'Remove');
+
+    await expectText('One eSIM for your whole trip');
+    expect(removeGrant).toHaveBeenCalledTimes(1);
   });
 
   it('hides the buyer’s actions from a companion', async () => {

@@ -6,6 +6,7 @@ import { AppState, RefreshControl } from 'react-native';
 
 import { createFakeServices, type FakeServices, linkTestEsim } from '../../test/fakeServices';
 import { launchApp } from '../../test/renderApp';
+import { findButton, pressButtons } from '../../test/screenQueries';
 import { actAsync } from '../../test/testEvents';
 import { ConnectionError } from '../lib/backend/connectionError';
 import { preferences } from '../lib/preferences';
@@ -38,9 +39,6 @@ async function launchWith(...esims: Esim[]) {
   await launchApp(services);
   await screen.findByRole('button', { name: 'Buy another eSIM' });
 }
-
-const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
-const pressButton = async (name: string | RegExp) => fireEventAsync.press(await findButton(name));
 
 beforeEach(() => {
   services = createFakeServices();
@@ -117,7 +115,7 @@ it('leads from a forecast to a top-up of the missing data', async () => {
   await launchWith({ ...activeEsim, usedMb: 2000, usageHistory, measuredAt: TEST_NOW });
   expect(screen.getByText('At this pace it runs out around Saturday')).toBeOnTheScreen();
 
-  await pressButton('Add 10 GB');
+  await pressButtons('Add 10 GB');
 
   expect(await screen.findByDisplayValue('+10')).toBeOnTheScreen();
 });
@@ -140,7 +138,7 @@ describe('a refresh', () => {
       .mockRejectedValue(new CodedError('carrierUnavailable', 'down'));
     await launchWith(activeEsim);
 
-    await pressButton(/^Refresh/);
+    await pressButtons(/^Refresh/);
 
     expect(await screen.findByText(/network partner isn’t answering/)).toBeOnTheScreen();
     expect(screen.getByText('6.4 GB left')).toBeOnTheScreen();
@@ -153,7 +151,7 @@ describe('a refresh', () => {
     await launchWith(activeEsim);
     services.backend.esims.values.clear();
 
-    await pressButton(/^Refresh/);
+    await pressButtons(/^Refresh/);
     expect(await screen.findByText('Offline · updated 12:00')).toBeOnTheScreen();
     await actAsync(() => services.backend.esims.set(activeEsim.id, activeEsim));
 
@@ -201,8 +199,8 @@ describe('the switcher', () => {
     await launchWith(japanEsim, pastEsim);
     expect(services.backend.esims.listObservers(pastEsim.id)).toHaveLength(0);
 
-    await pressButton('Past trips');
-    await pressButton('Portugal – Italy, Expired · 22 Dec – 1 Jan 2027');
+    await pressButtons('Past trips');
+    await pressButtons('Portugal – Italy, Expired · 22 Dec – 1 Jan 2027');
 
     expect(screen.getByText('Ended 1 Jan, 12:00')).toBeOnTheScreen();
     expect(services.backend.esims.listObservers(pastEsim.id)).toHaveLength(1);

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 
 import { createFakeServices, type FakeServices, linkTestEsim } from '../../test/fakeServices';
 import { launchApp } from '../../test/renderApp';
+import { findButton, pressButtons } from '../../test/screenQueries';
 import { actAsync, writeServerEsim } from '../../test/testEvents';
 
 const esim = createTestEsim();
@@ -13,8 +14,6 @@ const LAST_DAY_ID = `${esim.id}_lastDay_0`;
 
 let services: FakeServices;
 
-const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
-const pressButton = async (name: string | RegExp) => fireEventAsync.press(await findButton(name));
 const changeEsim = (changedEsim: Esim) => actAsync(() => writeServerEsim(services, changedEsim));
 const listDisplayedTitles = () =>
   services.pushGateway.display.mock.calls.map(([alert]) => alert.title);
@@ -36,9 +35,9 @@ describe('the list', () => {
     await launch();
     await changeEsim(activeEsim);
 
-    await pressButton('Notifications, some unread');
+    await pressButtons('Notifications, some unread');
     expect(screen.getByText('Your eSIM is live')).toBeOnTheScreen();
-    await pressButton('Back');
+    await pressButtons('Back');
 
     expect(await findButton('Notifications')).toBeOnTheScreen();
   });
@@ -48,7 +47,7 @@ describe('the list', () => {
     await changeEsim(activeEsim);
 
     await launchApp({ ...services, loadBackend: () => new Promise(() => undefined) });
-    await pressButton('Notifications, some unread');
+    await pressButtons('Notifications, some unread');
 
     expect(screen.getByText('Your eSIM is live')).toBeOnTheScreen();
   });
@@ -56,9 +55,9 @@ describe('the list', () => {
   it('leads from a data warning to the top-up', async () => {
     await launch();
     await changeEsim({ ...activeEsim, usedMb: 8000 });
-    await pressButton(/^Notifications/);
+    await pressButtons(/^Notifications/);
 
-    await pressButton('Add data');
+    await pressButtons('Add data');
 
     expect(await screen.findByText('More data')).toBeOnTheScreen();
   });
@@ -67,9 +66,9 @@ describe('the list', () => {
     services.pushGateway.getPermission.mockResolvedValue('denied');
     await launch();
     await changeEsim(activeEsim);
-    await pressButton('Notifications, some unread');
+    await pressButtons('Notifications, some unread');
 
-    await pressButton('Open settings');
+    await pressButtons('Open settings');
 
     expect(screen.getByText('Your eSIM is live')).toBeOnTheScreen();
     expect(listDisplayedTitles()).toEqual([]);
@@ -118,14 +117,14 @@ describe('the last-day alert', () => {
 
     await changeEsim(liveEsim);
 
-    await pressButton(/^Notifications/);
+    await pressButtons(/^Notifications/);
     expect(screen.getByText('Last day of your eSIM')).toBeOnTheScreen();
     expect(listDisplayedTitles()).toEqual([]);
     expect(services.pushGateway.cancel).not.toHaveBeenCalled();
   });
 
   it('is cancelled by the toggle, which also reaches the device document', async () => {
-    await pressButton(/^Notifications/);
+    await pressButtons(/^Notifications/);
 
     await fireEventAsync.press(screen.getByRole('switch', { name: 'Push notifications' }));
 
@@ -144,9 +143,9 @@ it('offers the permission beside the QR code, and then registers the device toke
   services.pushGateway.getPermission.mockResolvedValue('undetermined');
   services.pushGateway.getDeviceToken.mockResolvedValue('device-token');
   await launch();
-  await pressButton('Install your eSIM');
+  await pressButtons('Install your eSIM');
 
-  await pressButton('Allow');
+  await pressButtons('Allow');
 
   await waitFor(() =>
     expect(services.backend.saveDevice).toHaveBeenLastCalledWith(
