@@ -1,5 +1,5 @@
 import { createTestEsim } from '@farhop/core/test/createTestEsim';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   createFakeServices,
@@ -8,6 +8,7 @@ import {
   TEST_ACCESS_TOKEN,
 } from '../../test/fakeServices';
 import { launchApp } from '../../test/renderApp';
+import { findHeading, pressButtons } from '../../test/screenQueries';
 import { actAsync } from '../../test/testEvents';
 import { createTestOrder } from '../../test/testPurchases';
 import { ConnectionError } from '../lib/backend/connectionError';
@@ -22,9 +23,6 @@ const REFUSED = { result: 'refused' };
 let services: FakeServices;
 let redeemToken: jest.Mock;
 
-const findHeading = (name: string) => screen.findByRole('heading', { name });
-const pressButton = async (name: string) =>
-  fireEventAsync.press(await screen.findByRole('button', { name }));
 const readStoredToken = async () => (await readGrant(services.secureStorage, esim.id))?.accessToken;
 
 function launchWithToken(accessToken: string) {
@@ -84,7 +82,19 @@ it('offers a retry after a network failure', async () => {
   await launchWithToken(NEW_TOKEN);
   expect(await findHeading('We couldn’t open your link')).toBeOnTheScreen();
 
-  await pressButton('Try again');
+  await pressButtons('Try again');
+
+  expect(await findHeading('Portugal – Italy')).toBeOnTheScreen();
+});
+
+it('leads back to My eSIM when the link is redeemed after its screen was closed', async () => {
+  let resolveRedemption = (_redemption: object): void => undefined;
+  redeemToken.mockReturnValue(new Promise((resolve) => (resolveRedemption = resolve)));
+  await launchWithToken(NEW_TOKEN);
+  await pressButtons('Close');
+  await actAsync(() => resolveRedemption(GRANTED));
+
+  await pressButtons('Back');
 
   expect(await findHeading('Portugal – Italy')).toBeOnTheScreen();
 });
@@ -120,7 +130,7 @@ describe('the invalid-link screen', () => {
     await launchWithToken(accessToken);
     expect(await findHeading('This link is no longer valid')).toBeOnTheScreen();
 
-    await pressButton('Go to shop');
+    await pressButtons('Go to shop');
 
     expect(await screen.findByRole('button', { name: /^Search/ })).toBeOnTheScreen();
   });
@@ -128,7 +138,7 @@ describe('the invalid-link screen', () => {
   it('leads to the form for a new link', async () => {
     await launchWithToken(NEW_TOKEN);
 
-    await pressButton('E-mail me a new link');
+    await pressButtons('E-mail me a new link');
 
     expect(await screen.findByPlaceholderText(/@/)).toBeOnTheScreen();
   });

@@ -1,12 +1,14 @@
-import type { Order } from '@farhop/core';
+import { CodedError, type Order } from '@farhop/core';
 import { createTestEsim } from '@farhop/core/test/createTestEsim';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { createFakeServices, TEST_ACCESS_TOKEN } from '../../test/fakeServices';
+import { createFakeServices, linkTestEsim, TEST_ACCESS_TOKEN } from '../../test/fakeServices';
 import { renderStack } from '../../test/renderApp';
+import { actAsync } from '../../test/testEvents';
 import { createTestOrder, createTestQuote, TEST_PLAN } from '../../test/testPurchases';
+import { createTestTopUp, createTestTopUpQuote, TEST_TOP_UP_ID } from '../../test/testTopUps';
 import { cart } from '../lib/cart';
-import { writeGrant } from '../lib/esims/esimStorage';
+import { readGrant, writeGrant } from '../lib/esims/esimStorage';
 import { addPendingPurchase, getPendingPurchases } from '../lib/payments/pendingPurchases';
 
 const { id: orderId, esimId } = createTestOrder();
@@ -177,5 +179,69 @@ describe('when the order is fulfilled', () => {
     await screen.findByText('Your eSIM is ready');
 
     expect(cart.useStore.getState().stops).toEqual([]);
+  });
+});
+
+it('keeps a cart that was changed while the order was pending', async () => {
+  await cart.update({ stops: [{ countryCode: 'JP', networkIds: ['jp-softbank'] }] });
+  services.backend.esims.set(esimId, createTestEsim());
+  setPayment({ state: 'fulfilled' });
+
+  await renderPayment();
+
+  await screen.findByText('Your eSIM is ready');
+  expect(cart.useStore.getState().stops).toEqual([
+    { countryCode: 'JP', networkIds: ['jp-softbank'] },
+  ]);
+});
+
+it('forgets an order whose token is no longer stored, so that it blocks no other order', async () => {
+  services.secureItems.clear();
+  await renderPayment(CHECKOUT_URL);
+
+  await actAsync(() =>
+    services.backend.purchases
+      .listObservers(orderId)[0]
+      ?.onError(new CodedError('permissionDenied', 'denied')),
+  );
+
+  expect(getPendingPurchases()).toEqual([]);
+  expect(await screen.findByRole('button', { name: /^Search/ })).toBeOnTheScreen();
+});
+
+describe('a top-up after a restart', () => {
+  const topUp = { kind: 'topUp', id: TEST_TOP_UP_ID, esimId } as const;
+
+  async function renderTopUpPayment(payment: Parameters<typeof createTestTopUp>[0]) {
+    const esim = createTestEsim();
+    services.backend.functions.createTopUpQuote = jest.fn((request) =>
+      createTestTopUpQuote(esim, request),
+    );
+    services.backend.purchases.set(TEST_TOP_UP_ID, createTestTopUp(payment));
+    await Promise.all([linkTestEsim(services, esim), addPendingPurchase(topUp)]);
+    await renderStack(
+      services,
+      { name: 'MyEsim' },
+      { name: 'Payment', params: { purchase: topUp } },
+    );
+  }
+
+  it.each([
+    ['capturing', 'Waiting for confirmation'],
+    ['pending', 'Payment pending'],
+    ['paid', 'Payment received'],
+    ['refunded', 'We’ve refunded your €3.00'],
+  ] as const)('resumes a %s payment at "%s"', async (state, expectedTitle) => {
+    await renderTopUpPayment({ state });
+
+    expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+  });
+
+  it('returns to the form and keeps the eSIM when another top-up made its quote stale', async () => {
+    await renderTopUpPayment({ state: 'voided', reason: 'quoteStale' });
+
+    expect(await screen.findByRole('button', { name: 'Pay €3.00' })).toBeEnabled();
+    expect(screen.getByText('That price is out of date')).toBeOnTheScreen();
+    expect(await readGrant(services.secureStorage, esimId)).not.toBeNull();
   });
 });

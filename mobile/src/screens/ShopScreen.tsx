@@ -27,6 +27,7 @@ import { useIsOnline } from '../hooks/useIsOnline';
 import { useStopRemoval } from '../hooks/useStopRemoval';
 import { updateCart } from '../lib/cart';
 import type { ScreenProps } from '../navigation/routes';
+import { useMyEsimUnderShop } from '../navigation/useMyEsimUnderShop';
 
 /** Shares of the window's height, so that a small phone keeps room for the sheet. */
 const HERO_HEIGHT_RATIOS = { empty: 0.255, route: 0.15 };
@@ -50,6 +51,7 @@ export default function ShopScreen({ navigation, route }: ScreenProps<'Shop'>): 
   const countryCodes = cart.stops.map((stop) => stop.countryCode);
   const hasRoute = countryCodes.length > 0;
   const isHome = navigation.getState().routes[0]?.key === route.key;
+  useMyEsimUnderShop(isHome);
 
   function handleAdd(addedCodes: string[]): void {
     if (catalog) saveStops(addCountries(cart, catalog, addedCodes));

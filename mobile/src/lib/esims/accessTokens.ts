@@ -1,7 +1,7 @@
 import { type ApiResponse, CodedError } from '@farhop/core';
 import { create } from 'zustand';
 
-import { removePendingPurchase } from '../payments/pendingPurchases';
+import { getPendingPurchases, removePendingPurchase } from '../payments/pendingPurchases';
 import { preferences } from '../preferences';
 import type { Services } from '../services';
 import { readGrant, writeGrant } from './esimStorage';
@@ -29,9 +29,18 @@ async function handleRefusal(services: Services, esimId: string): Promise<void> 
   else useRefusedOrderCount.setState((count) => count + 1, true);
 }
 
+function isUndeliveredOrder(esimId: string): boolean {
+  const isPending = getPendingPurchases().some((purchase) => purchase.esimId === esimId);
+  return isPending && !findLinkedEsim(getLinkedEsims(), esimId);
+}
+
 async function redeemStoredToken(services: Services, esimId: string): Promise<void> {
   const grant = await readGrant(services.secureStorage, esimId);
-  if (!grant) throw new CodedError('permissionDenied', `No token is stored for esimId ${esimId}`);
+  if (!grant) {
+    // Such an order would block every later one. If it was paid, its e-mail has a new link.
+    if (isUndeliveredOrder(esimId)) await handleRefusal(services, esimId);
+    throw new CodedError('permissionDenied', `No token is stored for esimId ${esimId}`);
+  }
 
   const backend = await services.loadBackend();
   const { result } = await backend.redeemToken(grant.accessToken);
