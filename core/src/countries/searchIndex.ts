@@ -7,7 +7,7 @@ import { listEnglishAliases } from './findCountryCode';
 import { splitSearchWords } from './normalizeSearchText';
 
 /** In order of precedence. `name` is the name in the app's language. */
-export const TERM_KINDS = ['name', 'otherName', 'code', 'place'] as const;
+const TERM_KINDS = ['name', 'otherName', 'code', 'place'] as const;
 export type TermKind = (typeof TERM_KINDS)[number];
 
 export type SearchTerm = {

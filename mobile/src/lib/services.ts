@@ -28,6 +28,7 @@ export type ShareSheet = {
 };
 
 export type WidgetPublisher = {
+  /** Shows `esim` on the widgets and the watch, or the invitation to the shop for `null`. */
   publish: (esim: Esim | null, localizer: Localizer) => Promise<void>;
 };
 

@@ -1,11 +1,7 @@
-import { buildWidgetTimeline, type Esim, type Localizer, type WidgetTimeline } from '@farhop/core';
+import { buildWidgetTimeline, type Localizer, type WidgetTimeline } from '@farhop/core';
 
+import type { WidgetPublisher } from '../lib/services';
 import { syncWatch } from './watch/syncWatch';
-
-export type WidgetPublisher = {
-  /** Shows `esim` on the widgets and the watch, or the invitation to the shop for `null`. */
-  publish: (esim: Esim | null, localizer: Localizer) => Promise<void>;
-};
 
 type UpdateWidgets = (timeline: WidgetTimeline, localizer: Localizer) => Promise<void>;
 

@@ -1,5 +1,5 @@
 // Types of widgetPublisher.ios.ts and widgetPublisher.android.ts, between which Metro chooses.
-import type { WidgetPublisher } from './createWidgetPublisher';
+import type { WidgetPublisher } from '../lib/services';
 
 export const widgetPublisher: WidgetPublisher;
 

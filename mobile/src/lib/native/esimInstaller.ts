@@ -5,8 +5,7 @@ import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 
 import { getDeviceModule } from '../../../modules/farhop-device';
-
-export type EsimSupport = 'supported' | 'unsupported' | 'unknown';
+import type { EsimInstaller, EsimSupport } from '../services';
 
 /** `iPhone11,*` are the XS and XR. */
 const FIRST_ESIM_IPHONE_GENERATION = 11;
@@ -45,4 +44,4 @@ async function install(qrPayload: string): Promise<void> {
   }
 }
 
-export const esimInstaller = { getSupport, install };
+export const esimInstaller: EsimInstaller = { getSupport, install };

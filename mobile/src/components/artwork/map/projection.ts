@@ -2,7 +2,7 @@ export type Point = { x: number; y: number };
 
 /** Map units: 1 is one degree of longitude. `x` starts at 180° W and `y` at `NORTH_LATITUDE`. */
 export const WORLD_WIDTH = 360;
-export const NORTH_LATITUDE = 80;
+const NORTH_LATITUDE = 80;
 export const SOUTH_LATITUDE = -57;
 
 function calculateMercatorY(latitude: number): number {
