@@ -4,7 +4,9 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-import { afterAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+
+import { readPriceFile } from './prices/readPriceFile';
 
 const ENTRY_PATH = fileURLToPath(new URL('index.ts', import.meta.url));
 const HEADER = 'country,network,technology,price_per_gb,base_per_day';
@@ -27,8 +29,16 @@ function runValidatePrices(content: string, environment = {}) {
 }
 
 describe('validate-prices', { timeout: 60_000 }, () => {
+  let validRun: ReturnType<typeof runValidatePrices>;
+
+  beforeAll(() => {
+    validRun = runValidatePrices(`Title\n${HEADER}\nUK,EE,LTE,€1.20,0.10`, {
+      NODE_DEBUG: 'esm,module',
+    });
+  }, 60_000);
+
   it('prints only JSON on standard output, for a path relative to the user’s directory', () => {
-    const { status, stdout } = runValidatePrices(`Title\n${HEADER}\nUK,EE,LTE,€1.20,0.10`);
+    const { status, stdout } = validRun;
     expect(status).toBe(0);
     expect(JSON.parse(stdout)).toEqual({
       countries: [
@@ -57,12 +67,14 @@ describe('validate-prices', { timeout: 60_000 }, () => {
     expect(JSON.parse(stdout).faults).toHaveLength(1);
   });
 
-  it('refuses a file over 2 MB', () => {
-    expect(runValidatePrices('x'.repeat(2_000_001)).stderr).toContain('the limit is 2 MB');
+  it('refuses a file over 2 MB', async () => {
+    const path = join(userDirectory, 'large.csv');
+    writeFileSync(path, 'x'.repeat(2_000_001));
+    await expect(readPriceFile(path)).rejects.toThrow('the limit is 2 MB');
   });
 
   it('loads no Firebase module', () => {
-    const { stderr } = runValidatePrices(`${HEADER}\nUK,EE,LTE,1,0`, { NODE_DEBUG: 'esm,module' });
+    const { stderr } = validRun;
     expect(stderr).toContain('node_modules/papaparse');
     expect(stderr).not.toMatch(/node_modules\/@?(firebase|google)/);
   });

@@ -1,10 +1,19 @@
-import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import {
+  cpSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { PBXCopyFilesBuildPhase, PBXNativeTarget, XcodeProject } from '@bacons/xcode';
 import { execa } from 'execa';
 import { AndroidConfig } from 'expo/config-plugins';
+import { PNG } from 'pngjs';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { OFFLINE_EXPO_VARIABLES } from '../../dev/runner/expo';
@@ -19,6 +28,15 @@ const SETTINGS = {
   APPLE_TEAM_ID: 'ABCDE12345',
 };
 
+/** Resizing the full-size icons takes 40 % of a prebuild's time, and no test reads the result. */
+function shrinkIcons() {
+  const iconDirectory = path.join(projectDirectory, 'assets/icons');
+  const smallImage = PNG.sync.write(new PNG({ width: 8, height: 8 }));
+  for (const name of readdirSync(iconDirectory)) {
+    writeFileSync(path.join(iconDirectory, name), smallImage);
+  }
+}
+
 // Prebuild writes into the project, so it runs in a copy.
 beforeAll(async () => {
   const excludedPaths = ['ios', 'android', 'node_modules', '.env'].map((name) =>
@@ -28,6 +46,7 @@ beforeAll(async () => {
     recursive: true,
     filter: (source) => !excludedPaths.includes(source),
   });
+  shrinkIcons();
   symlinkSync(path.resolve('node_modules'), path.join(temporaryDirectory, 'node_modules'));
   await execa({
     cwd: projectDirectory,
@@ -148,6 +167,18 @@ describe('the generated Android project', () => {
     expect(readProjectFile(`android/app/src/main/res/xml/widgetprovider_${name}.xml`)).toContain(
       'android:configure="example.farhop.android.WidgetConfigurationActivity"',
     );
+  });
+
+  it('marks the widget descriptions as translatable', () => {
+    expect(readProjectFile('android/app/src/main/res/values/strings.xml')).toContain(
+      '<string name="widget_esimsmall_description">',
+    );
+  });
+
+  it.each(['iw', 'in', 'zh+Hant'])('translates the widget descriptions in values-b+%s', (code) => {
+    expect(
+      readProjectFile(`android/app/src/main/res/values-b+${code}/widget_strings.xml`),
+    ).toContain('widget_esimsmall_description');
   });
 
   it('verifies app links for /esim only', async () => {

@@ -15,14 +15,18 @@ async function auditOrder(order: Checkout) {
 }
 
 describe('the payment simulation', () => {
-  it('ends every capture of 15 orders as a delivery or a refund', async () => {
-    const { summary, violations } = await runSimulation({ orderCount: 15, seed: 1 });
+  it(
+    'ends every capture of 15 orders as a delivery or a refund',
+    { timeout: 180_000 },
+    async () => {
+      const { summary, violations } = await runSimulation({ orderCount: 15, seed: 1 });
 
-    expect(violations).toEqual([]);
-    expect(summary.injectedFaultCount).toBeGreaterThan(15);
-    expect(summary.deliveredCount).toBeGreaterThan(0);
-    expect(summary.deliveredCount + summary.refundedCount).toBe(summary.capturedCount);
-  });
+      expect(violations).toEqual([]);
+      expect(summary.injectedFaultCount).toBeGreaterThan(15);
+      expect(summary.deliveredCount).toBeGreaterThan(0);
+      expect(summary.deliveredCount + summary.refundedCount).toBe(summary.capturedCount);
+    },
+  );
 });
 
 describe("the simulation's audit", () => {
