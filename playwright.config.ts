@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
-import which from 'which';
+
+import { CHROMIUM_LAUNCH_OPTIONS } from './test/e2e/support/chromiumLaunchOptions';
 
 export default defineConfig({
   testDir: 'test/e2e',
@@ -15,16 +16,7 @@ export default defineConfig({
     timezoneId: 'UTC',
     permissions: ['clipboard-read', 'clipboard-write'],
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
-      args: [
-        '--disable-background-networking',
-        '--disable-component-update',
-        '--disable-sync',
-        '--disable-quic',
-        '--no-first-run',
-      ],
-    },
+    launchOptions: CHROMIUM_LAUNCH_OPTIONS,
   },
   // With FARHOP_CONTROL_URL set, the tests use that running stack. Otherwise the named group sets it.
   webServer: process.env.FARHOP_CONTROL_URL

@@ -15,6 +15,7 @@ type EmulatorOptions = {
   includesFunctions: boolean;
   /** Imported at the start and exported on close. Null keeps no data. */
   dataDirectory: string | null;
+  printPattern?: RegExp;
 };
 
 /** What the functions log above debug level, and the emulator's errors. */
@@ -22,7 +23,7 @@ const PRINT_PATTERN = /^>(?!.*"severity":"DEBUG")|⬢ {2}functions|Error/;
 
 export async function startEmulators(
   config: StackConfig,
-  { includesFunctions, dataDirectory }: EmulatorOptions,
+  { includesFunctions, dataDirectory, printPattern = PRINT_PATTERN }: EmulatorOptions,
 ): Promise<ChildProcess> {
   const cliConfigDirectory = join(config.directory, 'cli-config');
   await writeCliConfig(cliConfigDirectory);
@@ -52,7 +53,7 @@ export async function startEmulators(
     },
     logPath: join(config.directory, 'emulators.log'),
     readyPattern: /All emulators ready/,
-    printPattern: PRINT_PATTERN,
+    printPattern,
   });
 }
 

@@ -13,6 +13,8 @@ import type { Closable } from '../backend/listen';
 import type { StackConfig } from '../backend/stackConfig';
 import { REPOSITORY_DIRECTORY } from './paths';
 
+const DEV_ENTRY_PATH = join(REPOSITORY_DIRECTORY, 'dev/backend/index.ts');
+
 const MANIFEST = {
   main: 'index.js',
   // The emulator requires these fields, but uses the installed Node.js and the root node_modules.
@@ -20,10 +22,12 @@ const MANIFEST = {
   dependencies: Object.fromEntries(EXTERNAL_PACKAGES.map((name) => [name, '*'])),
 };
 
-/** Builds the dev entry and rebuilds it on change. The emulator reloads a changed build. */
-export async function watchBackend(config: StackConfig): Promise<Closable> {
+/** Builds an entry and rebuilds it on change. The emulator reloads a changed build. */
+export async function watchBackend(
+  config: StackConfig,
+  entryPath = DEV_ENTRY_PATH,
+): Promise<Closable> {
   const outputDirectory = config.functionsDirectory;
-  const entryPath = join(REPOSITORY_DIRECTORY, 'dev/backend/index.ts');
   const builds = await Promise.all([
     context(getFunctionsBuildOptions(entryPath, outputDirectory)),
     context(getAssetBuildOptions(outputDirectory)),

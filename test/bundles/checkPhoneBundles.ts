@@ -1,18 +1,13 @@
-import { mkdir, readdir, readFile } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { parseEnv } from 'node:util';
 
-import { execa } from 'execa';
-
-import { OFFLINE_EXPO_VARIABLES } from '../../dev/runner/expo';
 import { REPOSITORY_DIRECTORY } from '../../dev/runner/paths';
+import { exportPhoneApp } from './exportPhoneApp';
 
 // Exports the production entry for both phones, and fails if a bundle holds dev or test code.
 
 const PLATFORMS = ['ios', 'android'];
-const appDirectory = join(REPOSITORY_DIRECTORY, 'mobile');
 const outputDirectory = join(REPOSITORY_DIRECTORY, '.cache/phone-bundles');
-const cacheDirectory = `${outputDirectory}-metro`;
 
 /** Source map paths start at the repository root. */
 function isDevOrTestSource(source: string) {
@@ -37,17 +32,9 @@ async function checkBundle(platform: string) {
   console.log(`${platform}: ${sources.length} sources, none from dev/ or test/`);
 }
 
-// Metro caches modules in TMPDIR with these example settings inlined; no real build may reuse them.
-await mkdir(cacheDirectory, { recursive: true });
-await execa({
-  cwd: appDirectory,
-  preferLocal: true,
-  stdio: 'inherit',
-  env: {
-    ...parseEnv(await readFile(join(appDirectory, '.env.example'), 'utf8')),
-    ...OFFLINE_EXPO_VARIABLES,
-    TMPDIR: cacheDirectory,
-  },
-})`expo export ${PLATFORMS.map((platform) => `--platform=${platform}`)} --source-maps --no-bytecode --output-dir=${outputDirectory}`;
+await exportPhoneApp(outputDirectory, [
+  '--source-maps',
+  ...PLATFORMS.map((platform) => `--platform=${platform}`),
+]);
 
 for (const platform of PLATFORMS) await checkBundle(platform);

@@ -8,18 +8,22 @@ function saveRawBody(request: IncomingMessage, _response: unknown, rawBody: Buff
   Object.assign(request, { rawBody });
 }
 
-/** Serves an HTTP or callable function on a free port, parsing bodies as the platform does. */
-export async function serveHttpFunction(httpFunction: HttpsFunction) {
+/** Parses bodies as the platform does, then calls an HTTP or callable function. */
+export function createFunctionApp(httpFunction: HttpsFunction) {
   const parserOptions = { limit: '32mb', verify: saveRawBody };
   const handleRequest: RequestHandler = (request, response) =>
     httpFunction(Object.assign(request, { rawBody: Reflect.get(request, 'rawBody') }), response);
-  const server = express()
+  return express()
     .enable('trust proxy')
     .use(express.json(parserOptions))
     .use(express.urlencoded(parserOptions))
     .use(express.raw({ ...parserOptions, type: '*/*' }))
-    .use(handleRequest)
-    .listen(0, '127.0.0.1');
+    .use(handleRequest);
+}
+
+/** Serves an HTTP or callable function on a free port. */
+export async function serveHttpFunction(httpFunction: HttpsFunction) {
+  const server = createFunctionApp(httpFunction).listen(0, '127.0.0.1');
   await once(server, 'listening');
 
   const address = server.address();
