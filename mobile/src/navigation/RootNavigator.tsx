@@ -9,23 +9,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 
-import CheckoutScreen from '../screens/CheckoutScreen';
-import DeliveryScreen from '../screens/DeliveryScreen';
-import InvalidLinkScreen from '../screens/InvalidLinkScreen';
-import GuideScreen from '../screens/GuideScreen';
-import LocalePickerScreen from '../screens/LocalePickerScreen';
-import ManageEsimScreen from '../screens/ManageEsimScreen';
-import MyEsimScreen from '../screens/MyEsimScreen';
-import NotificationsScreen from '../screens/NotificationsScreen';
-import OrderLinkScreen from '../screens/OrderLinkScreen';
-import PaymentScreen from '../screens/PaymentScreen';
-import PlanScreen from '../screens/PlanScreen';
-import RecoverLinksScreen from '../screens/RecoverLinksScreen';
-import ShopScreen from '../screens/ShopScreen';
-import TopUpScreen from '../screens/TopUpScreen';
 import { useDirection } from '../theme';
 import type { StackState } from './homeState';
 import type { RouteParams } from './routes';
+import { screenLoaders } from './screenLoaders';
 import { useExternalNavigation } from './useExternalNavigation';
 
 const Stack = createNativeStackNavigator<RouteParams>();
@@ -46,21 +33,28 @@ export default function RootNavigator({ initialState }: Props): ReactElement {
       theme={theme}
       direction={direction}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, title: t('common.appName') }}>
-        <Stack.Screen name="Shop" component={ShopScreen} />
-        <Stack.Screen name="Plan" component={PlanScreen} />
-        <Stack.Screen name="Checkout" component={CheckoutScreen} />
-        <Stack.Screen name="LocalePicker" component={LocalePickerScreen} />
-        <Stack.Screen name="Payment" component={PaymentScreen} />
-        <Stack.Screen name="Delivery" component={DeliveryScreen} />
-        <Stack.Screen name="MyEsim" component={MyEsimScreen} />
-        <Stack.Screen name="OrderLink" component={OrderLinkScreen} />
-        <Stack.Screen name="InvalidLink" component={InvalidLinkScreen} />
-        <Stack.Screen name="Notifications" component={NotificationsScreen} />
-        <Stack.Screen name="TopUp" component={TopUpScreen} />
-        <Stack.Screen name="ManageEsim" component={ManageEsimScreen} />
-        <Stack.Screen name="Guide" component={GuideScreen} />
-        <Stack.Screen name="RecoverLinks" component={RecoverLinksScreen} />
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          title: t('common.appName'),
+          // Since iOS 26 a swipe anywhere goes back by default, which competes with the slider.
+          fullScreenGestureEnabled: false,
+        }}
+      >
+        <Stack.Screen name="Shop" getComponent={screenLoaders.Shop} />
+        <Stack.Screen name="Plan" getComponent={screenLoaders.Plan} />
+        <Stack.Screen name="Checkout" getComponent={screenLoaders.Checkout} />
+        <Stack.Screen name="LocalePicker" getComponent={screenLoaders.LocalePicker} />
+        <Stack.Screen name="Payment" getComponent={screenLoaders.Payment} />
+        <Stack.Screen name="Delivery" getComponent={screenLoaders.Delivery} />
+        <Stack.Screen name="MyEsim" getComponent={screenLoaders.MyEsim} />
+        <Stack.Screen name="OrderLink" getComponent={screenLoaders.OrderLink} />
+        <Stack.Screen name="InvalidLink" getComponent={screenLoaders.InvalidLink} />
+        <Stack.Screen name="Notifications" getComponent={screenLoaders.Notifications} />
+        <Stack.Screen name="TopUp" getComponent={screenLoaders.TopUp} />
+        <Stack.Screen name="ManageEsim" getComponent={screenLoaders.ManageEsim} />
+        <Stack.Screen name="Guide" getComponent={screenLoaders.Guide} />
+        <Stack.Screen name="RecoverLinks" getComponent={screenLoaders.RecoverLinks} />
       </Stack.Navigator>
     </NavigationContainer>
   );
