@@ -10,6 +10,9 @@ type Translation = { language: string; translate: (key: WidgetStringKey) => stri
 
 export const SOURCE_LANGUAGE = 'en';
 
+/** Android looks up the resources of these languages under their withdrawn ISO 639 codes. */
+const ANDROID_LANGUAGE_CODES: Record<string, string> = { he: 'iw', id: 'in' };
+
 const parseLocaleFile: (json: string) => typeof english = JSON.parse;
 
 export function loadWidgetTranslations(): Promise<Translation[]> {
@@ -29,7 +32,8 @@ export async function writeAndroidStrings(
   keysByName: Record<string, WidgetStringKey>,
 ): Promise<void> {
   for (const { language, translate } of translations) {
-    const qualifier = language === SOURCE_LANGUAGE ? '' : `-b+${language.replaceAll('-', '+')}`;
+    const code = ANDROID_LANGUAGE_CODES[language] ?? language;
+    const qualifier = language === SOURCE_LANGUAGE ? '' : `-b+${code.replaceAll('-', '+')}`;
     const string = Object.entries(keysByName).map(([name, key]) => ({
       $: { name },
       _: translate(key),

@@ -7,6 +7,7 @@ import {
   type ConfigPlugin,
   IOSConfig,
   withDangerousMod,
+  withStringsXml,
   withXcodeProject,
   type XcodeProject,
 } from 'expo/config-plugins';
@@ -22,6 +23,9 @@ import {
 const IOS_TARGET_NAME = 'ExpoWidgetsTarget';
 const CATALOG_FILE_NAME = 'Localizable.xcstrings';
 const CATALOG_KEYS: WidgetStringKey[] = ['description', 'style', ...WIDGET_STYLES];
+const ANDROID_DESCRIPTION_NAMES = Object.values(ANDROID_WIDGET_NAMES).map(
+  (name) => `widget_${name.toLowerCase()}_description`,
+);
 
 /** A string catalog is keyed by the English literals in the generated Swift source. */
 async function buildStringCatalog(): Promise<string> {
@@ -76,9 +80,6 @@ const withAndroidDescriptions: ConfigPlugin = (config) =>
   withDangerousMod(config, [
     'android',
     async (mod) => {
-      const names = Object.values(ANDROID_WIDGET_NAMES).map(
-        (name) => `widget_${name.toLowerCase()}_description`,
-      );
       // react-native-android-widget writes the English descriptions.
       const translations = (await loadWidgetTranslations()).filter(
         ({ language }) => language !== SOURCE_LANGUAGE,
@@ -86,12 +87,21 @@ const withAndroidDescriptions: ConfigPlugin = (config) =>
       await writeAndroidStrings(
         path.join(mod.modRequest.platformProjectRoot, 'app/src/main/res'),
         translations,
-        Object.fromEntries(names.map((name) => [name, 'description' as const])),
+        Object.fromEntries(ANDROID_DESCRIPTION_NAMES.map((name) => [name, 'description' as const])),
       );
       return mod;
     },
   ]);
 
+/** The library marks its descriptions as untranslatable, and Android Lint then reports each translation. */
+const withTranslatableDescriptions: ConfigPlugin = (config) =>
+  withStringsXml(config, (mod) => {
+    for (const { $: attributes } of mod.modResults.resources.string ?? []) {
+      if (ANDROID_DESCRIPTION_NAMES.includes(attributes.name)) delete attributes.translatable;
+    }
+    return mod;
+  });
+
 /** Translates the widget pickers and the iOS Edit sheet, which follow the phone's language. */
 export const withWidgetTranslations: ConfigPlugin = (config) =>
-  withIosStringCatalog(withAndroidDescriptions(config));
+  withIosStringCatalog(withAndroidDescriptions(withTranslatableDescriptions(config)));
