@@ -1,10 +1,13 @@
 import { CodedError, type PlanQuote } from '@farhop/core';
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createFakeServices } from '../../test/fakeServices';
 import { renderStack } from '../../test/renderApp';
 import { createTestQuote, TEST_PLAN } from '../../test/testPurchases';
+import AmountFigure from '../components/plan/AmountFigure';
+import PlanFooter from '../components/plan/PlanFooter';
 import { cart } from '../lib/cart';
 
 const createQuote = jest.fn();
@@ -116,6 +119,22 @@ describe('slider', () => {
     expect(getCart().dataGb).toBe(10);
   });
 
+  it('renders no element outside the figure and the price during a drag', () => {
+    // An element gets a new props object each time that its owner renders.
+    const listElements = (root = screen.UNSAFE_root) => root.findAll(() => true);
+    const initialProps = new Set(listElements().map(({ props }) => props));
+    const countRenders = (root = screen.UNSAFE_root) =>
+      listElements(root).filter(({ props }) => !initialProps.has(props)).length;
+
+    fireSliderEvent('valueChange', 21);
+
+    const figureRenderCount = countRenders(screen.UNSAFE_getAllByType(AmountFigure)[0]);
+    const priceRenderCount = countRenders(screen.UNSAFE_getByType(PlanFooter));
+    expect(figureRenderCount).toBeGreaterThan(0);
+    expect(priceRenderCount).toBeGreaterThan(0);
+    expect(countRenders() - figureRenderCount - priceRenderCount).toBe(0);
+  });
+
   it('stores the amount on release', () => {
     fireSliderEvent('slidingComplete', 20);
 
@@ -186,6 +205,18 @@ describe('price', () => {
 
     expect(screen.getByRole('button', { name: 'Connect to get a price' })).toBeDisabled();
   });
+});
+
+it('announces a total once, although the Shop below also shows it', async () => {
+  const services = createFakeServices();
+  services.backend.functions.createQuote = createQuote;
+  await cart.update(TEST_PLAN);
+  await renderStack(services, { name: 'Shop' }, { name: 'Plan' });
+
+  await findQuotedTotal('€12');
+
+  const { calls } = jest.mocked(AccessibilityInfo.announceForAccessibility).mock;
+  expect(calls.filter(([text]) => text.includes('€12'))).toHaveLength(1);
 });
 
 it('continues to Checkout', async () => {
