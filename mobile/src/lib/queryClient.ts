@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@farhop/core';
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
@@ -16,8 +17,14 @@ export const queryClient = new QueryClient({
 
 /** Tells React Query when the phone is online and when the app is in the foreground. */
 export function connectQueryClient(webOrigin: string): void {
-  // NetInfo's default reachability URL is a third party's.
-  NetInfo.configure({ reachabilityUrl: `${webOrigin}/ping`, reachabilityMethod: 'GET' });
+  NetInfo.configure({
+    // The default URL is a third party's.
+    reachabilityUrl: `${webOrigin}/ping`,
+    reachabilityMethod: 'GET',
+    // By default iOS requests it every 5 to 60 seconds, over data that the traveller pays for.
+    reachabilityShortTimeout: HOUR_MS,
+    reachabilityLongTimeout: HOUR_MS,
+  });
   onlineManager.setEventListener((setOnline) =>
     NetInfo.addEventListener((state) => setOnline(state.isConnected !== false)),
   );

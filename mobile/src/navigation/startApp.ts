@@ -14,13 +14,11 @@ import { resolveLink } from './resolveLink';
 export async function startApp(services: Services): Promise<StackState> {
   const { reportError } = services.crashReporter;
   connectQueryClient(services.config.webOrigin);
-  const [url] = await Promise.all([
-    services.linkSource.getInitialUrl().catch(reportError),
-    ensureAppState(services).then(() =>
-      loadFonts(requireLocalizer().locale.language).catch(reportError),
-    ),
-  ]);
+  await ensureAppState(services);
+  await loadFonts(requireLocalizer().locale.language).catch(reportError);
 
+  // Read last, so that it includes a link that arrived while the app was loading.
+  const url = await services.linkSource.getInitialUrl().catch(reportError);
   const linkState = url ? resolveLink(services, url) : null;
   if (linkState) return linkState;
   const purchase = getPendingPurchases().at(-1);

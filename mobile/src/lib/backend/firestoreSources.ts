@@ -28,8 +28,13 @@ function createSnapshotObserver<Snapshot extends { metadata: SnapshotMetadata },
 ): { next: (snapshot: Snapshot) => void; error: (error: unknown) => void } {
   return {
     next(snapshot) {
-      if (snapshot.metadata.fromCache) observer.onDisconnect();
-      else observer.onValue(parseSnapshot(snapshot));
+      if (snapshot.metadata.fromCache) return observer.onDisconnect();
+      try {
+        observer.onValue(parseSnapshot(snapshot));
+      } catch (error) {
+        // The SDK calls `next` from a timer, where an invalid document would end the app's process.
+        observer.onError(error);
+      }
     },
     error: (error) => observer.onError(convertFirebaseError(error)),
   };
