@@ -28,8 +28,10 @@ export function isolateValue(value: string): string {
 
 /** Adds the invisible marks that Latin terms need inside Arabic or Hebrew text. */
 export function addDirectionMarks(text: string): string {
-  // Without the mark, the plus sign moves to the other side of the term.
-  const markedText = text.replaceAll('SM-DP+', `SM-DP+${LEFT_TO_RIGHT_MARK}`);
+  // A plus sign has no direction, so "SM-DP+" and "+5" would be displayed as "+SM-DP" and "5+".
+  const markedText = text
+    .replaceAll(`+${FIRST_STRONG_ISOLATE}`, `${FIRST_STRONG_ISOLATE}+`)
+    .replaceAll('SM-DP+', `SM-DP+${LEFT_TO_RIGHT_MARK}`);
   // Android, notifications and e-mail subjects take a paragraph's direction from its first letter.
   return LATIN_BEFORE_RIGHT_TO_LEFT.test(text) ? RIGHT_TO_LEFT_MARK + markedText : markedText;
 }

@@ -59,6 +59,7 @@ it.each([
   ['eSIM جاهزة', '\u200feSIM جاهزة'],
   ['شريحة eSIM', 'شريحة eSIM'],
   ['عنوان SM-DP+', 'عنوان SM-DP+\u200e'],
+  ['+\u20685\u2069', '\u2068+5\u2069'],
   ['Farhop', 'Farhop'],
 ])('adds only the direction marks that "%s" needs', (text, expectedText) => {
   expect(addDirectionMarks(text)).toBe(expectedText);
