@@ -6,8 +6,6 @@ export default defineConfig({
     // Files share their worker's modules: loading firebase-admin anew takes longer than most tests.
     isolate: false,
     unstubEnvs: true,
-    // The default leaves a core idle, although the tests mostly wait for the emulator.
-    maxWorkers: '150%',
     projects: [
       {
         extends: true,
