@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { cleanupAsync, renderAsync } from '@testing-library/react-native';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
 import App from '../src/App';
 import AppProviders from '../src/context/AppProviders';
@@ -11,6 +12,9 @@ import type { Services } from '../src/lib/services';
 import type { StackRoute } from '../src/navigation/homeState';
 import RootNavigator from '../src/navigation/RootNavigator';
 
+// The mocked scroll view has no native view, which the route list's auto-scroll warns about.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+
 // Garbage collection timers would keep the Jest worker alive.
 const { queries, mutations } = queryClient.getDefaultOptions();
 queryClient.setDefaultOptions({
@@ -18,8 +22,7 @@ queryClient.setDefaultOptions({
   mutations: { ...mutations, gcTime: Infinity },
 });
 
-afterEach(async () => {
-  await cleanupAsync();
+afterEach(() => {
   queryClient.clear();
   onlineManager.setOnline(true);
   useChosenEsimId.setState(null, true);

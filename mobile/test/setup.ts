@@ -1,8 +1,8 @@
+import '@testing-library/react-native/dont-cleanup-after-each';
 import 'react-native-gesture-handler/jestSetup';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 
 // Hermes lacks these, so a test must not be able to rely on Node's.
 for (const name of [
@@ -17,8 +17,8 @@ for (const name of [
 
 configure({ asyncUtilTimeout: 5000 });
 
-// React Query notifies components from a timer, which is outside any `act` of the test.
-notifyManager.setNotifyFunction((notify) => act(notify));
+// React captures a stack trace for each element, and Jest's limit of 100 frames makes that slow.
+Error.stackTraceLimit = 10;
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -54,3 +54,6 @@ jest.mock('expo-localization', () => ({
 }));
 
 beforeEach(() => AsyncStorage.clear());
+
+// The library's own cleanup first yields to the event loop, where a list's timer fires outside `act`.
+afterEach(() => cleanupAsync());

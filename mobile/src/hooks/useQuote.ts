@@ -23,9 +23,10 @@ export function useQuote(request: QuoteRequest, { isEnabled = true } = {}): Quot
   const requestKey = JSON.stringify(request);
   const [settledKey, setSettledKey] = useState(requestKey);
   useEffect(() => {
+    if (settledKey === requestKey) return;
     const timer = setTimeout(() => setSettledKey(requestKey), DEBOUNCE_MS);
     return () => clearTimeout(timer);
-  }, [requestKey]);
+  }, [settledKey, requestKey]);
 
   const isOnline = useIsOnline();
   const { data, error, refetch } = useQuery({
