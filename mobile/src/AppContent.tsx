@@ -12,6 +12,7 @@ type Props = { services: Services };
 
 export default function AppContent({ services }: Props): ReactElement | null {
   const [initialState, setInitialState] = useState<StackState | null>(null);
+  const [isPainted, setIsPainted] = useState(false);
 
   useEffect(() => {
     startApp(services).then(setInitialState, (error: unknown) =>
@@ -23,20 +24,25 @@ export default function AppContent({ services }: Props): ReactElement | null {
   }, [services]);
 
   useEffect(() => {
-    if (!initialState) return;
-    SplashScreen.hide();
+    if (!isPainted) return;
     // Each request signs in again if this fails, so browsing continues without a user.
     services
       .loadBackend()
       .then((backend) => backend.signIn())
       .catch(() => undefined);
-  }, [initialState, services]);
+  }, [isPainted, services]);
+
+  function handleReady(): void {
+    SplashScreen.hide();
+    // Signing in and syncing evaluate the Firebase SDK, which would delay the first screen's frame.
+    requestAnimationFrame(() => setIsPainted(true));
+  }
 
   if (!initialState) return null;
   return (
     <AppProviders services={services}>
-      <RootNavigator initialState={initialState} />
-      <LiveSync />
+      <RootNavigator initialState={initialState} onReady={handleReady} />
+      {isPainted && <LiveSync />}
     </AppProviders>
   );
 }

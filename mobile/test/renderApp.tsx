@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { cleanupAsync, renderAsync } from '@testing-library/react-native';
+import { act, cleanupAsync, renderAsync } from '@testing-library/react-native';
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
 import App from '../src/App';
@@ -43,4 +43,6 @@ export async function renderStack(services: Services, ...routes: StackRoute[]) {
 export async function launchApp(services: Services) {
   await cleanupAsync();
   await renderAsync(<App services={{ ...services }} />);
+  // The app starts to sync one frame after its first screen.
+  await act(() => new Promise(requestAnimationFrame));
 }

@@ -17,9 +17,9 @@ import { useExternalNavigation } from './useExternalNavigation';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
-type Props = { initialState: StackState };
+type Props = { initialState: StackState; onReady?: () => void };
 
-export default function RootNavigator({ initialState }: Props): ReactElement {
+export default function RootNavigator({ initialState, onReady }: Props): ReactElement {
   const { t } = useTranslation();
   const theme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const direction = useDirection();
@@ -30,6 +30,7 @@ export default function RootNavigator({ initialState }: Props): ReactElement {
     <NavigationContainer
       ref={navigationRef}
       initialState={initialState}
+      onReady={onReady}
       theme={theme}
       direction={direction}
     >
