@@ -79,7 +79,6 @@ export default function DeliveryScreen({
         />
       )}
       <InstallCard esim={esim} hasEntrance={isNewPurchase} />
-      <PermissionOffer />
       <View>
         {!esim.isProfileInstalled && (
           <InfoRow
@@ -93,8 +92,9 @@ export default function DeliveryScreen({
           title={t('delivery.landing.title')}
           subtitle={t('delivery.landing.subtitle')}
         />
-        <BuyAgainRow esim={esim} />
       </View>
+      <PermissionOffer />
+      <BuyAgainRow esim={esim} />
     </Screen>
   );
 }

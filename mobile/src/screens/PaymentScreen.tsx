@@ -30,6 +30,8 @@ export default function PaymentScreen({ navigation, route }: ScreenProps<'Paymen
   );
   const { reportError } = services.crashReporter;
   const state = purchase?.payment.state;
+  const isPaid = state === 'paid' || state === 'fulfilled';
+  const orderStep = isPaid ? 4 : 3;
 
   const serverNotice = purchase === null ? 'cancelled' : purchase && findPaymentNotice(purchase);
   const notice = serverNotice && browserState === 'failed' ? 'browserFailed' : serverNotice;
@@ -62,11 +64,9 @@ export default function PaymentScreen({ navigation, route }: ScreenProps<'Paymen
 
   return (
     <Screen
-      title={
-        state === 'paid' || state === 'fulfilled' ? t('payment.receivedTitle') : t('payment.title')
-      }
+      title={isPaid ? t('payment.receivedTitle') : t('payment.title')}
       startButton={<CloseButton onPress={close} />}
-      step={kind === 'order' ? 3 : undefined}
+      step={kind === 'order' ? orderStep : undefined}
       footer={
         isRefund(state) && <Button label={t('common.retry')} onPress={() => returnToPayButton()} />
       }

@@ -1,9 +1,9 @@
 import { CodedError, type PlanQuote } from '@farhop/core';
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 
 import { createFakeServices } from '../../test/fakeServices';
+import { listAnnouncements } from '../../test/listAnnouncements';
 import { renderStack } from '../../test/renderApp';
 import { createTestQuote, TEST_PLAN } from '../../test/testPurchases';
 import AmountFigure from '../components/plan/AmountFigure';
@@ -215,8 +215,7 @@ it('announces a total once, although the Shop below also shows it', async () => 
 
   await findQuotedTotal('€12');
 
-  const { calls } = jest.mocked(AccessibilityInfo.announceForAccessibility).mock;
-  expect(calls.filter(([text]) => text.includes('€12'))).toHaveLength(1);
+  expect(listAnnouncements().filter((text) => text.includes('€12'))).toHaveLength(1);
 });
 
 it('continues to Checkout', async () => {

@@ -111,5 +111,5 @@ export default function PlanScreen({ navigation }: ScreenProps<'Plan'>): ReactEl
 
 const styles = StyleSheet.create({
   // Keeps the touch target without making the title's row taller.
-  helpButton: { marginVertical: -spacing.md },
+  helpButton: { marginVertical: -spacing.md, paddingVertical: spacing.md },
 });

@@ -5,6 +5,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 
 import { createFakeServices, TEST_ACCESS_TOKEN } from '../../test/fakeServices';
+import { listAnnouncements } from '../../test/listAnnouncements';
 import { renderStack } from '../../test/renderApp';
 import { ConnectionError } from '../lib/backend/connectionError';
 import { cart } from '../lib/cart';
@@ -88,6 +89,14 @@ describe('route', () => {
     runStopAction(/^France/, 'moveUp');
 
     expect(listCartCountries()).toEqual(['PT', 'FR', 'ES']);
+  });
+
+  it('announces the new position of a moved stop', async () => {
+    await renderShop(['PT', 'ES', 'FR']);
+
+    runStopAction(/^France/, 'moveUp');
+
+    expect(listAnnouncements()).toContain('2 of 3');
   });
 
   it('restores a removed stop at its index', async () => {
@@ -226,4 +235,12 @@ it('redeems an order link that is pasted into the search field', async () => {
   pressButton(/^Open my eSIM/);
 
   await waitFor(() => expect(redeemToken).toHaveBeenCalledWith({ accessToken: TEST_ACCESS_TOKEN }));
+});
+
+it('opens the language picker when it is not the home screen', async () => {
+  await renderStack(createFakeServices(), { name: 'Notifications' }, { name: 'Shop' });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Language and country' }));
+
+  expect(await screen.findByRole('heading', { name: 'Country' })).toBeOnTheScreen();
 });

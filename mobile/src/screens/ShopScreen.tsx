@@ -62,24 +62,22 @@ export default function ShopScreen({ navigation, route }: ScreenProps<'Shop'>): 
     navigation.navigate('Plan');
   }
 
+  const localeButton = (
+    <HeaderButton
+      icon="globe-outline"
+      label={t('locale.title')}
+      onPress={() => navigation.navigate('LocalePicker')}
+    />
+  );
   const priceFooter = catalog && hasRoute && (
     <ShopFooter plan={plan} currency={catalog.currency} onContinue={handleContinue} />
   );
 
   return (
     <Screen
-      startButton={
-        isHome ? (
-          <HeaderButton
-            icon="globe-outline"
-            label={t('locale.title')}
-            onPress={() => navigation.navigate('LocalePicker')}
-          />
-        ) : (
-          <BackButton />
-        )
-      }
-      endButton={<BellButton />}
+      startButton={isHome ? localeButton : <BackButton />}
+      // Above My eSIM, which has the bell, this is the only way to the language short of Checkout.
+      endButton={isHome ? <BellButton /> : localeButton}
       map={{ countryCodes }}
       hero={!hasRoute && <ShopHero />}
       heroHeight={Math.round(height * HERO_HEIGHT_RATIOS[hasRoute ? 'route' : 'empty'])}

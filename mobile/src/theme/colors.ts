@@ -18,6 +18,8 @@ export const lightColors = {
   ...sharedColors,
   headerStart: '#D5201F',
   headerEnd: '#9C1012',
+  /** Behind text in the header, which would have too little contrast on `headerFill`. */
+  headerShade: '#8F0E10',
   accent: '#D10A0A',
   accentTint: '#FFF1F1',
   background: '#FFFFFF',
@@ -40,6 +42,7 @@ export const darkColors: Colors = {
   ...sharedColors,
   headerStart: '#9C1517',
   headerEnd: '#560A0C',
+  headerShade: '#4D090B',
   accent: '#FF7A73',
   accentTint: '#341A1C',
   background: '#111114',

@@ -11,6 +11,14 @@ export const radii = {
   pill: 999,
 };
 
-export const sizes = { button: 56, field: 52, touchTarget: 48, iconTile: 40, topBar: 64 };
+export const sizes = {
+  button: 56,
+  field: 52,
+  touchTarget: 48,
+  iconTile: 40,
+  topBar: 64,
+  /** The narrowest tile that fits a flag and the longest word of a country's name. */
+  countryTile: 150,
+};
 
 export const durationsMs = { short: 200, medium: 300, pulse: 800 };

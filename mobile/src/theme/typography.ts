@@ -16,3 +16,13 @@ export const typography = {
 } satisfies Record<string, TextMetrics>;
 
 export type TextVariant = keyof typeof typography;
+
+/** As in the systems' own text styles, text that is already large grows less than body text. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  figure: 1.2,
+  hero: 1.2,
+  headline: 1.3,
+  title: 1.5,
+  section: 1.6,
+  subtitle: 1.8,
+};

@@ -1,10 +1,13 @@
 import { use } from 'react';
-import { StyleSheet, type TextStyle, useColorScheme } from 'react-native';
+import { StyleSheet, type TextStyle, useColorScheme, useWindowDimensions } from 'react-native';
 
 import { type ColorName, type Colors, darkColors, lightColors } from './colors';
 import { getFontSet } from './fontSets';
 import { LanguageContext, useDirection } from './languageContext';
 import { type TextVariant, typography } from './typography';
+
+const MAX_REGULAR_FONT_SCALE = 1.3;
+const MIN_REGULAR_WIDTH = 360;
 
 export function useColors(): Colors {
   return useColorScheme() === 'dark' ? darkColors : lightColors;
@@ -33,4 +36,13 @@ export function createUseStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   return function useStyles() {
     return useColorScheme() === 'dark' ? darkStyles : lightStyles;
   };
+}
+
+/** True if the phone's text size leaves no room for two columns, or for artwork beside a text. */
+export function useHasLargeText(): boolean {
+  return useWindowDimensions().fontScale > MAX_REGULAR_FONT_SCALE;
+}
+
+export function useIsNarrowScreen(): boolean {
+  return useWindowDimensions().width < MIN_REGULAR_WIDTH;
 }

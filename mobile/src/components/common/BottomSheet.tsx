@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { Modal, Pressable, ScrollView } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createUseStyles, radii, spacing } from '../../theme';
+import { createUseStyles, durationsMs, radii, spacing } from '../../theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import Row from './Row';
@@ -34,7 +35,11 @@ export default function BottomSheet({ title, isVisible, onClose, children }: Pro
           onPress={onClose}
           style={[styles.dismissArea, { minHeight: insets.top + spacing.xl }]}
         />
-        <View style={styles.sheet} onAccessibilityEscape={onClose}>
+        <Animated.View
+          entering={FadeInDown.duration(durationsMs.medium)}
+          style={styles.sheet}
+          onAccessibilityEscape={onClose}
+        >
           <Row style={styles.header}>
             <AppText role="heading" variant="title" style={styles.title}>
               {title}
@@ -52,7 +57,7 @@ export default function BottomSheet({ title, isVisible, onClose, children }: Pro
           >
             {children}
           </ScrollView>
-        </View>
+        </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
   );

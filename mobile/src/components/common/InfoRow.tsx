@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing, type Tone } from '../../theme';
+import { sizes, spacing, type Tone, useHasLargeText } from '../../theme';
 import AppText from './AppText';
 import Icon, { type IconName } from './Icon';
 import IconTile from './IconTile';
@@ -27,10 +27,11 @@ export default function InfoRow({
   onPress,
   accessory,
 }: Props): ReactElement {
+  const hasLargeText = useHasLargeText();
   const content = (
-    <Row gap="md" style={styles.row}>
-      <IconTile icon={icon} tone={tone} />
-      <View style={styles.text}>
+    <Row gap="md" style={[styles.row, !onPress && styles.wrapping]}>
+      {!hasLargeText && <IconTile icon={icon} tone={tone} />}
+      <View accessible={!onPress} style={[styles.text, hasLargeText && styles.largeText]}>
         <AppText variant="label">{title}</AppText>
         {subtitle !== undefined && (
           <AppText variant="caption" color="mutedText">
@@ -52,5 +53,8 @@ export default function InfoRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.touchTarget, paddingVertical: spacing.xs + 2 },
-  text: { flex: 1 },
+  // The accessory moves to its own line before the text gets too narrow for a long word.
+  wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: spacing.sm },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 112 },
+  largeText: { flexBasis: '70%' },
 });

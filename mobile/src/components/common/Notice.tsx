@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { radii, spacing, type Tone, toneColors, useColors } from '../../theme';
+import { radii, spacing, type Tone, toneColors, useColors, useHasLargeText } from '../../theme';
 import AppText from './AppText';
 import Icon, { type IconName } from './Icon';
 import TextButton from './TextButton';
@@ -31,12 +31,13 @@ export default function Notice({
   action,
 }: Props): ReactElement {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   const { foreground, background } = toneColors[tone];
-  useAnnouncement([title, message].join(' '));
+  useAnnouncement([title, message].join('\n'));
 
   return (
     <View role="alert" style={[styles.notice, { backgroundColor: colors[background] }]}>
-      <Icon name={icon ?? DEFAULT_ICONS[tone]} color={foreground} />
+      {!hasLargeText && <Icon name={icon ?? DEFAULT_ICONS[tone]} color={foreground} />}
       <View style={styles.text}>
         <AppText variant="label" color={foreground}>
           {title}
@@ -61,5 +62,11 @@ const styles = StyleSheet.create({
     borderRadius: radii.group,
   },
   text: { flex: 1 },
-  action: { alignSelf: 'flex-start', marginTop: -spacing.sm, marginBottom: -spacing.md },
+  action: {
+    alignSelf: 'flex-start',
+    justifyContent: 'flex-start',
+    marginTop: -spacing.sm,
+    marginBottom: -spacing.md,
+    paddingVertical: spacing.md,
+  },
 });

@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { spacing } from '../../theme';
+import { LanguageContext, spacing } from '../../theme';
 
 type Props = ViewProps & {
   gap?: keyof typeof spacing;
@@ -17,6 +17,7 @@ export default function Row({
 }: Props): ReactElement {
   return (
     <View
+      accessibilityLanguage={use(LanguageContext)}
       {...props}
       style={[styles.row, { columnGap: spacing[gap] }, isSpread && styles.spread, style]}
     />
@@ -25,5 +26,5 @@ export default function Row({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  spread: { justifyContent: 'space-between', flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between', flexWrap: 'wrap', rowGap: spacing.xs },
 });

@@ -33,5 +33,5 @@ export default function TextButton({
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  button: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -47,12 +47,17 @@ export default function TextField({
 
   return (
     <View style={styles.container}>
-      {!isLabelHidden && <AppText variant="label">{label}</AppText>}
+      {!isLabelHidden && (
+        <AppText aria-hidden variant="label">
+          {label}
+        </AppText>
+      )}
       <Row style={[styles.field, isFocused && styles.focused, hasError && styles.invalid]}>
         {icon && <Icon name={icon} color="mutedText" />}
         <TextInput
           {...props}
           aria-label={label}
+          accessibilityHint={errorMessage}
           placeholderTextColor={colors.mutedText}
           cursorColor={colors.accent}
           style={[styles.input, textStyle, { textAlign }, style]}

@@ -1,9 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '../../theme';
+import { sizes, spacing, useIsNarrowScreen } from '../../theme';
 import Logo from '../artwork/Logo';
 import AppText from './AppText';
+
+/** The title has to fit between two buttons. */
+const MAX_TITLE_FONT_SCALE = 1.2;
 
 export type Props = {
   /** The logo replaces a missing title. */
@@ -13,6 +16,7 @@ export type Props = {
 };
 
 export default function TopBar({ title, startButton, endButton }: Props): ReactElement {
+  const titleVariant = useIsNarrowScreen() ? 'subtitle' : 'section';
   return (
     <View style={styles.bar}>
       <View style={styles.side}>{startButton}</View>
@@ -22,10 +26,10 @@ export default function TopBar({ title, startButton, endButton }: Props): ReactE
         ) : (
           <AppText
             role="heading"
-            variant="section"
+            variant={titleVariant}
             color="onHeader"
             isCentered
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
           >
             {title}
           </AppText>
@@ -43,6 +47,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.xs,
   },
   side: { minWidth: sizes.touchTarget },
   center: { flex: 1, alignItems: 'center' },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -7,7 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { sizes } from '../../theme';
+import { LanguageContext, sizes } from '../../theme';
 
 type Props = Omit<PressableProps, 'style' | 'aria-label' | 'accessibilityLabel'> & {
   /** The accessible name. */
@@ -24,6 +24,8 @@ export default function Touchable({
 }: Props): ReactElement {
   return (
     <Pressable
+      // The app's language can differ from the one in which VoiceOver speaks.
+      accessibilityLanguage={use(LanguageContext)}
       {...props}
       role={role}
       aria-label={label}

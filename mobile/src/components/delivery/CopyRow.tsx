@@ -55,5 +55,5 @@ export default function CopyRow({ label, value }: Props): ReactElement {
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.sm },
   text: { flex: 1, alignItems: 'flex-start' },
-  value: { maxWidth: '100%', writingDirection: 'ltr' },
+  value: { writingDirection: 'ltr' },
 });

@@ -34,7 +34,7 @@ export default function ForecastRow({ esim, now, isOffline }: Props): ReactEleme
       ? formatter.formatWeekday(runsOutAt)
       : formatter.formatDate(runsOutAt);
   return (
-    <Row gap="md">
+    <Row gap="md" isSpread>
       <AppText variant="caption" color="warning" style={styles.text}>
         {isSameLocalDay(formatter, runsOutAt, now)
           ? t('myEsim.forecast.runsOutToday')
@@ -47,7 +47,6 @@ export default function ForecastRow({ esim, now, isOffline }: Props): ReactEleme
           onPress={() =>
             navigation.navigate('TopUp', { esimId: esim.id, suggestedGb: suggestedAddGb })
           }
-          style={styles.button}
         />
       )}
     </Row>
@@ -55,6 +54,5 @@ export default function ForecastRow({ esim, now, isOffline }: Props): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  text: { flex: 1 },
-  button: { maxWidth: '55%' },
+  text: { flexGrow: 1, flexBasis: '45%' },
 });

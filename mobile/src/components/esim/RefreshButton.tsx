@@ -46,6 +46,7 @@ const useStyles = createUseStyles((colors) => ({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
   },
   offline: { borderRadius: radii.tile, backgroundColor: colors.fill },
   // The touch target extends over the gaps to its neighbours.

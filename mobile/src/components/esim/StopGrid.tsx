@@ -1,22 +1,19 @@
 import type { Stop } from '@farhop/core';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useLocalizer } from '../../hooks/useLocalizer';
-import { createUseStyles, radii, spacing } from '../../theme';
+import { createUseStyles, radii, sizes, spacing, useHasLargeText } from '../../theme';
 import Flag from '../artwork/Flag';
 import AppText from '../common/AppText';
 import Row from '../common/Row';
-
-/** Above this font scale, a country's name no longer fits half of the screen. */
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 type Props = { stops: Stop[]; currentCountryCode: string | null };
 
 export default function StopGrid({ stops, currentCountryCode }: Props): ReactElement {
   const { t, formatter } = useLocalizer();
   const styles = useStyles();
-  const flexBasis = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '40%';
+  const flexBasis = useHasLargeText() ? '100%' : sizes.countryTile;
 
   return (
     <View role="list" style={styles.grid}>

@@ -18,11 +18,7 @@ export default function SwitcherPill({ label, icon, isSelected, onPress }: Props
       style={[styles.pill, isSelected && styles.selected]}
     >
       {icon}
-      <AppText
-        variant="label"
-        color={isSelected ? 'onHeaderInverse' : 'onHeader'}
-        numberOfLines={1}
-      >
+      <AppText variant="label" color={isSelected ? 'onHeaderInverse' : 'onHeader'}>
         {label}
       </AppText>
     </Touchable>
@@ -31,13 +27,12 @@ export default function SwitcherPill({ label, icon, isSelected, onPress }: Props
 
 const useStyles = createUseStyles((colors) => ({
   pill: {
-    maxWidth: 240,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.pill,
-    backgroundColor: colors.headerFill,
+    backgroundColor: colors.headerShade,
   },
   selected: { backgroundColor: colors.onHeader },
 }));

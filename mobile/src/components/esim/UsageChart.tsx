@@ -74,7 +74,7 @@ export default function UsageChart({ days }: Props): ReactElement {
 
 const useStyles = createUseStyles((colors) => ({
   // The bars get narrower on a small phone, and wrap below the days only with large text.
-  button: { flexGrow: 1, flexBasis: 96 },
+  button: { flexGrow: 1, flexBasis: 88 },
   bars: {
     height: MAX_BAR_HEIGHT,
     flexDirection: 'row',

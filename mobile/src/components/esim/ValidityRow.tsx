@@ -1,6 +1,6 @@
 import { calculateRemainingDays, type Esim, listUsageDays } from '@farhop/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useLocalizer } from '../../hooks/useLocalizer';
 import AppText from '../common/AppText';
@@ -15,8 +15,8 @@ export default function ValidityRow({ esim, now }: Props): ReactElement {
   const count = calculateRemainingDays(esim, now);
 
   return (
-    <Row isSpread>
-      <View accessible>
+    <Row gap="md" isSpread>
+      <View accessible style={styles.text}>
         <AppText variant="title">
           {t(expiresAt === null ? 'common.days' : 'common.daysLeft', { count })}
         </AppText>
@@ -32,3 +32,5 @@ export default function ValidityRow({ esim, now }: Props): ReactElement {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ text: { maxWidth: '100%' } });

@@ -29,7 +29,7 @@ export default function OptionRow({
     <Touchable
       role="radio"
       label={label}
-      accessibilityLanguage={labelLanguage}
+      {...(labelLanguage && { accessibilityLanguage: labelLanguage })}
       aria-checked={isSelected}
       onPress={onSelect}
     >

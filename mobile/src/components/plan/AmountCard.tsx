@@ -95,7 +95,7 @@ export default function AmountCard({
           typedText={typing?.text}
           onType={handleType}
           onBlur={() => setTyping(null)}
-          onStep={(step) => handleSelect(value + step)}
+          onAdjust={handleSelect}
         />
         <StepButton
           icon="add"

@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
-import { type AccessibilityActionEvent, StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { radii, spacing, useColors, useTextStyle } from '../../theme';
+import { createAdjustableProps } from '../../lib/adjustableProps';
+import { MAX_FONT_SCALES, radii, spacing, useColors, useTextStyle } from '../../theme';
 import AppText from '../common/AppText';
 import { createDraggedAmount, type DraggedAmount } from './draggedAmount';
 
 const NEVER_DRAGGED = createDraggedAmount();
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-/** The figure is already large, and has to fit between the two buttons. */
-const MAX_FONT_SCALE = 1.2;
 
 type Props = {
   label: string;
@@ -23,7 +21,7 @@ type Props = {
   typedText: string | undefined;
   onType: (text: string) => void;
   onBlur: () => void;
-  onStep: (step: number) => void;
+  onAdjust: (value: number) => void;
 };
 
 export default function AmountFigure({
@@ -37,7 +35,7 @@ export default function AmountFigure({
   typedText,
   onType,
   onBlur,
-  onStep,
+  onAdjust,
 }: Props): ReactElement {
   const colors = useColors();
   // A line height misplaces the text of a single-line TextInput on iOS.
@@ -46,20 +44,13 @@ export default function AmountFigure({
   const text =
     draggedValue === null ? (typedText ?? formatValue(value)) : formatValue(draggedValue);
 
-  function handleAction({ nativeEvent }: AccessibilityActionEvent): void {
-    onStep(nativeEvent.actionName === 'increment' ? 1 : -1);
-  }
+  const valueText = `${formatValue(value)} ${unit}`;
 
   return (
     <View style={styles.figure}>
       <View>
         {/* A TextInput does not size itself to its text, so this invisible copy does that. */}
-        <AppText
-          aria-hidden
-          variant="figure"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={styles.sizer}
-        >
+        <AppText aria-hidden variant="figure" style={styles.sizer}>
           {text || ' '}
         </AppText>
         <TextInput
@@ -73,7 +64,7 @@ export default function AmountFigure({
           selectTextOnFocus
           hitSlop={spacing.md}
           cursorColor={colors.accent}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.figure}
           style={[
             styles.input,
             textStyle,
@@ -82,18 +73,10 @@ export default function AmountFigure({
         />
       </View>
       <View
-        accessible
-        accessibilityRole="adjustable"
-        aria-label={label}
-        aria-valuemin={min}
-        aria-valuemax={max}
-        aria-valuenow={value}
-        aria-valuetext={`${formatValue(value)} ${unit}`}
-        accessibilityActions={ADJUST_ACTIONS}
-        onAccessibilityAction={handleAction}
+        {...createAdjustableProps({ label, value, min, max, valueText, onChange: onAdjust })}
         style={styles.unit}
       >
-        <AppText variant="section" color="mutedText" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <AppText variant="section" color="mutedText" maxFontSizeMultiplier={MAX_FONT_SCALES.figure}>
           {unit}
         </AppText>
       </View>

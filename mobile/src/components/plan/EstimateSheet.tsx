@@ -12,6 +12,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLocalizer } from '../../hooks/useLocalizer';
+import { createAdjustableProps } from '../../lib/adjustableProps';
 import { spacing } from '../../theme';
 import AppText from '../common/AppText';
 import BottomSheet from '../common/BottomSheet';
@@ -41,6 +42,7 @@ export default function EstimateSheet({
   const [habits, setHabits] = useState<Habit[]>(['maps']);
   const { dataGb, mbPerDay, exceedsLimit } = estimateData(habits, days);
   const amount = formatter.formatNumber(dataGb);
+  const daysText = t('common.days', { count: days });
   useAnnouncement(isVisible ? t('common.gb', { amount }) : undefined);
 
   function toggleHabit(habit: Habit): void {
@@ -81,9 +83,21 @@ export default function EstimateSheet({
             isDisabled={days <= MIN_DAYS}
             onPress={() => onChangeDays(days - 1)}
           />
-          <AppText variant="title" isCentered style={styles.days}>
-            {t('common.days', { count: days })}
-          </AppText>
+          <View
+            {...createAdjustableProps({
+              label: t('plan.days'),
+              value: days,
+              min: MIN_DAYS,
+              max: MAX_DAYS,
+              valueText: daysText,
+              onChange: onChangeDays,
+            })}
+            style={styles.days}
+          >
+            <AppText variant="title" isCentered>
+              {daysText}
+            </AppText>
+          </View>
           <StepButton
             icon="add"
             label={t('plan.increase', { name: t('plan.days') })}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { createUseStyles, radii, spacing } from '../../theme';
+import { createUseStyles, radii, spacing, useHasLargeText } from '../../theme';
 import AppText from '../common/AppText';
 import Touchable from '../common/Touchable';
 
@@ -21,6 +21,7 @@ export default function PresetRow({
   onSelect,
 }: Props): ReactElement {
   const styles = useStyles();
+  const flexBasis = useHasLargeText() ? '33%' : 0;
   return (
     <View role="radiogroup" aria-label={label} style={styles.row}>
       {presets.map((preset) => (
@@ -30,7 +31,7 @@ export default function PresetRow({
           aria-checked={preset === value}
           label={formatValue(preset)}
           onPress={() => onSelect(preset)}
-          style={styles.target}
+          style={[styles.target, { flexBasis }]}
         >
           <View style={[styles.pill, preset === value && styles.selectedPill]}>
             <AppText variant="label" color={preset === value ? 'background' : 'text'} isCentered>
@@ -50,7 +51,7 @@ const useStyles = createUseStyles((colors) => ({
     marginHorizontal: -spacing.xs,
     marginBottom: -spacing.xs,
   },
-  target: { flexGrow: 1, flexBasis: 0, padding: spacing.xs },
+  target: { flexGrow: 1, padding: spacing.xs },
   pill: { paddingVertical: 10, borderRadius: radii.pill, backgroundColor: colors.fill },
   selectedPill: { backgroundColor: colors.text },
 }));

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLocalizer } from '../../hooks/useLocalizer';
+import { spacing, useHasLargeText } from '../../theme';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import Row from '../common/Row';
@@ -28,6 +29,7 @@ export default function PriceFooter({
   children,
 }: Props): ReactElement {
   const { t, formatter } = useLocalizer();
+  const hasLargeText = useHasLargeText();
   const price = formatter.formatCompactMoney(totalCents, currency);
   useAnnouncement(isPending ? undefined : t('price.total', { price }));
 
@@ -37,7 +39,7 @@ export default function PriceFooter({
         label={formatter.formatList([caption, price, t('price.details')])}
         aria-busy={isPending}
         onPress={onShowDetails}
-        style={styles.price}
+        style={[styles.price, hasLargeText && styles.fullWidthPrice]}
       >
         <AppText variant="caption" color="mutedText">
           {caption}
@@ -57,6 +59,14 @@ export default function PriceFooter({
 const styles = StyleSheet.create({
   row: { flexWrap: 'wrap' },
   // The minimum width keeps the button still while the number of digits changes.
-  price: { minWidth: 108 },
+  price: { minWidth: 92 },
+  fullWidthPrice: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   button: { flexGrow: 1, flexBasis: 140 },
 });

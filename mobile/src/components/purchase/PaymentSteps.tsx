@@ -26,12 +26,17 @@ export default function PaymentSteps({ purchase: { kind, payment } }: Props): Re
   return (
     <Card variant="filled">
       {labels.map((label, index) => (
-        <Row key={label} gap="md" style={styles.step}>
+        <Row
+          key={label}
+          accessible
+          aria-busy={index === currentIndex}
+          aria-disabled={index > currentIndex}
+          gap="md"
+          style={styles.step}
+        >
           <View style={styles.marker}>
             {index < currentIndex && <Icon name="checkmark-circle" size={24} color="success" />}
-            {index === currentIndex && (
-              <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />
-            )}
+            {index === currentIndex && <ActivityIndicator aria-hidden color={colors.accent} />}
             {index > currentIndex && <Icon name="ellipse-outline" size={24} color="mutedText" />}
           </View>
           <AppText variant="label" color={index > currentIndex ? 'mutedText' : 'text'}>

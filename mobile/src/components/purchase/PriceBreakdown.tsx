@@ -17,7 +17,7 @@ export default function PriceBreakdown({ selection }: Props): ReactElement {
   return (
     <View style={styles.container}>
       {buildPriceRows(localizer, selection).map(({ id, label, amount }) => (
-        <Row key={id} isSpread>
+        <Row key={id} accessible isSpread>
           <AppText variant="caption" color="mutedText">
             {label}
           </AppText>
@@ -27,7 +27,7 @@ export default function PriceBreakdown({ selection }: Props): ReactElement {
       <View style={styles.divider}>
         <Divider />
       </View>
-      <Row isSpread>
+      <Row accessible isSpread>
         <Row style={styles.totalLabel}>
           <AppText variant="subtitle">{t('common.total')}</AppText>
           <AppText variant="caption" color="mutedText">

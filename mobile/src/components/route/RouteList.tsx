@@ -6,8 +6,10 @@ import {
   type StopSelection,
 } from '@farhop/core';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { PanGesture } from 'react-native-gesture-handler';
 
+import { announceText } from '../../lib/announceText';
 import ReorderableList from '../reorder/ReorderableList';
 import type { ScrollRef } from '../reorder/useRowDrag';
 import NetworkChecklist, { type RoutePricing } from './NetworkChecklist';
@@ -25,11 +27,13 @@ type Props = {
 const getStopKey = (stop: Stop): string => stop.countryCode;
 
 export default function RouteList({ pricing, onChange, onRemove, scrollRef }: Props): ReactElement {
+  const { t } = useTranslation();
   const { stops } = pricing.plan;
   const selections = getStopSelections(stops);
 
   function handleMove(fromIndex: number, toIndex: number): void {
     onChange(moveStop(selections, fromIndex, toIndex));
+    announceText(t('route.stopCount', { stopCount: toIndex + 1, limit: stops.length }));
   }
 
   function renderStop(stop: Stop, index: number, dragGesture: PanGesture): ReactElement {

@@ -5,7 +5,7 @@ import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { useLocalizer } from '../../hooks/useLocalizer';
-import { createUseStyles, durationsMs, radii, sizes, spacing } from '../../theme';
+import { createUseStyles, durationsMs, radii, sizes, spacing, useHasLargeText } from '../../theme';
 import Flag from '../artwork/Flag';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
@@ -35,6 +35,7 @@ export default function StopCard({
 }: Props): ReactElement {
   const { t, formatter } = useLocalizer();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const [isExpanded, setIsExpanded] = useState(false);
   const countryName = formatter.formatCountry(stop.countryCode);
   const networkNames = formatter.formatList(stop.networks.map((network) => network.name));
@@ -70,7 +71,7 @@ export default function StopCard({
           style={styles.summary}
         >
           <Row gap="md">
-            <Flag countryCode={stop.countryCode} size={36} />
+            {!hasLargeText && <Flag countryCode={stop.countryCode} size={36} />}
             <View style={styles.names}>
               <AppText variant="subtitle">{countryName}</AppText>
               <AppText variant="caption" color="mutedText">

@@ -29,10 +29,12 @@ export default function UndoBar({ countryCode, onUndo }: Props): ReactElement {
 
 const useStyles = createUseStyles((colors) => ({
   bar: {
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     marginBottom: spacing.md,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.group,
     backgroundColor: colors.fill,
   },
-  message: { flex: 1 },
+  message: { flexGrow: 1, flexBasis: '50%', paddingVertical: spacing.xs },
 }));

@@ -39,7 +39,7 @@ export default function CountryRow({
       onPress={onPress}
       style={styles.row}
     >
-      <Row gap="md">
+      <Row gap="md" style={status !== null && styles.wrapping}>
         <Flag countryCode={countryCode} size={32} />
         <View style={styles.text}>
           <AppText variant="subtitle" color={isAddable ? 'text' : 'mutedText'}>
@@ -62,5 +62,6 @@ export default function CountryRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.button, paddingVertical: spacing.sm },
-  text: { flex: 1 },
+  wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: spacing.xs },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
 });

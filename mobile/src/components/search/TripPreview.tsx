@@ -45,9 +45,9 @@ export default function TripPreview({ trip, onAdd }: Props): ReactElement {
           <AppText role="heading" variant="subtitle">
             {t('search.trip')}
           </AppText>
-          <Row style={styles.stops}>
+          <View style={styles.stops}>
             {trip.addableCodes.map((countryCode, stopIndex) => (
-              <Row key={countryCode} style={styles.stop}>
+              <Row key={countryCode} accessible>
                 <AppText variant="chip" color="mutedText" style={styles.position}>
                   {formatter.formatNumber(stopIndex + 1)}
                 </AppText>
@@ -55,7 +55,7 @@ export default function TripPreview({ trip, onAdd }: Props): ReactElement {
                 <AppText variant="label">{formatter.formatCountry(countryCode)}</AppText>
               </Row>
             ))}
-          </Row>
+          </View>
           <Button
             label={t('search.addTrip', { count: trip.addableCodes.length })}
             onPress={onAdd}
@@ -80,7 +80,6 @@ export default function TripPreview({ trip, onAdd }: Props): ReactElement {
 const styles = StyleSheet.create({
   container: { paddingTop: spacing.xs },
   card: { gap: spacing.md, marginBottom: spacing.md },
-  stops: { flexWrap: 'wrap', rowGap: spacing.md, marginBottom: spacing.xs },
-  position: { minWidth: spacing.sm },
-  stop: { minWidth: '47%', maxWidth: '100%' },
+  stops: { gap: spacing.sm, marginBottom: spacing.xs },
+  position: { flexShrink: 0, minWidth: spacing.sm },
 });

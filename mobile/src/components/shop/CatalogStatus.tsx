@@ -57,5 +57,5 @@ export default function CatalogStatus({
 const styles = StyleSheet.create({
   skeleton: { gap: spacing.gutter },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tile: { flexGrow: 1, flexBasis: '48%' },
+  tile: { flexGrow: 1, flexBasis: sizes.countryTile },
 });

@@ -2,17 +2,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../theme';
+import { spacing, useIsNarrowScreen } from '../../theme';
 import AppText from '../common/AppText';
 
 export default function ShopHero(): ReactElement {
   const { t } = useTranslation();
+  const variant = useIsNarrowScreen() ? 'headline' : 'hero';
   return (
     <AppText
       role="heading"
-      variant="hero"
+      variant={variant}
       color="onHeader"
-      maxFontSizeMultiplier={1.2}
+
       style={styles.hero}
     >
       {t('shop.hero')}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useLocalizer } from '../../hooks/useLocalizer';
-import { createUseStyles, radii, spacing } from '../../theme';
+import { createUseStyles, radii, sizes, spacing, useHasLargeText } from '../../theme';
 import Flag from '../artwork/Flag';
 import AppText from '../common/AppText';
 import Row from '../common/Row';
@@ -18,6 +18,7 @@ type Props = { catalog: Catalog; onSelect: (countryCode: string) => void };
 export default function SuggestedCountries({ catalog, onSelect }: Props): ReactElement | null {
   const { t, formatter, locale } = useLocalizer();
   const styles = useStyles();
+  const flexBasis = useHasLargeText() ? '100%' : sizes.countryTile;
   const countryCodes = POPULAR_COUNTRY_CODES.filter(
     (code) => code !== locale.countryCode && findCountry(catalog, code),
   ).slice(0, SUGGESTION_COUNT);
@@ -34,7 +35,7 @@ export default function SuggestedCountries({ catalog, onSelect }: Props): ReactE
             key={countryCode}
             label={formatter.formatCountry(countryCode)}
             onPress={() => onSelect(countryCode)}
-            style={styles.tile}
+            style={[styles.tile, { flexBasis }]}
           >
             <Row>
               <Flag countryCode={countryCode} size={28} />
@@ -52,7 +53,7 @@ const useStyles = createUseStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     flexGrow: 1,
-    flexBasis: '48%',
+
     paddingStart: 10,
     paddingEnd: spacing.xs,
     paddingVertical: spacing.xs,

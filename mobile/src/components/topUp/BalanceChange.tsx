@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
@@ -12,7 +13,7 @@ type Props = {
 
 export default function BalanceChange({ previousFigure, balance }: Props): ReactElement {
   return (
-    <Row gap="xs" accessible>
+    <Row gap="xs" accessible style={styles.row}>
       {previousFigure !== null && (
         <>
           <AppText variant="caption" color="mutedText">
@@ -25,3 +26,5 @@ export default function BalanceChange({ previousFigure, balance }: Props): React
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ row: { maxWidth: '100%', flexWrap: 'wrap' } });

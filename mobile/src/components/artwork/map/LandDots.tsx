@@ -23,7 +23,7 @@ export default function LandDots({ path, dotSpacing, fadeHeight }: Props): React
           y2={fadeHeight + 16}
         >
           <Stop offset={0} stopColor={onHeader} stopOpacity={0.05} />
-          <Stop offset={1} stopColor={onHeader} stopOpacity={0.3} />
+          <Stop offset={1} stopColor={onHeader} stopOpacity={0.34} />
         </LinearGradient>
       </Defs>
       <Path
