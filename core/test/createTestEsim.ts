@@ -1,4 +1,5 @@
-import { DAY_MS, type Esim, type Stop } from '../src';
+import type { Esim, Stop } from '../src';
+import { DAY_MS } from '../src/units';
 
 /** 5 January 2027, 12:00 UTC: the `createdAt` of `createTestEsim`. */
 export const TEST_NOW = Date.UTC(2027, 0, 5, 12);

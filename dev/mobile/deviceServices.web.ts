@@ -7,8 +7,10 @@ import { fakePaymentBrowser } from './preview/fakePaymentBrowser';
 import { fakePushGateway } from './preview/fakePushGateway';
 import { fakeSecureStorage } from './preview/fakeSecureStorage';
 import { fakeShareSheet } from './preview/fakeShareSheet';
+import { listenForDisplaySettings } from './preview/listenForDisplaySettings';
 
 blockRemoteImages();
+listenForDisplaySettings();
 
 export { default as AppWrapper } from './preview/DocumentLanguage';
 

@@ -1,0 +1,111 @@
+import { DAY_MS } from '../../../core/src/units';
+import { tapButtons } from '../support/manageSteps';
+import { createPendingRecords, launchApp, openLink, setOnline } from './previewState';
+import type { Scenario } from './scenario';
+import {
+  createTripFields,
+  seedEsim,
+  seedTopUp,
+  stubTopUpQuotes,
+  updateEsim,
+} from './seedDocuments';
+
+const lifecycle: Scenario = async (context) => {
+  const { page, firestore, visit } = context;
+  const { esim, accessToken } = await seedEsim(context);
+  await launchApp(page, {}, `/esim?pushPermission=denied&esimSupport=unsupported#${accessToken}`);
+  await visit('my-esim-ready', 'Ready to install');
+  await tapButtons(page, 'Install your eSIM');
+  await visit('delivery-other-phone', 'Scan this QR code');
+  await tapButtons(page, 'Back', /^When you land/);
+  await visit('guide-landing', 'Switch the eSIM on');
+  await tapButtons(page, 'Back', 'Notifications');
+  await visit('notifications-blocked', 'Open settings');
+  await tapButtons(page, 'Back');
+
+  await updateEsim(firestore, esim.id, createTripFields(8200));
+  await visit('my-esim-low-data', 'Low data');
+  await tapButtons(page, 'Usage by day');
+  await visit('usage-by-day', 'Usage by day');
+  await tapButtons(page, 'Close', /^No connection/);
+  await visit('guide-no-connection', 'Check the APN');
+  await tapButtons(page, 'Back');
+
+  await updateEsim(firestore, esim.id, createTripFields(10_000));
+  await visit('my-esim-used-up', 'Used up');
+  await updateEsim(firestore, esim.id, {
+    ...createTripFields(7000),
+    expiresAt: Date.now() - DAY_MS,
+  });
+  await visit('my-esim-expired', 'Expired');
+  await stubTopUpQuotes(page);
+  await tapButtons(page, 'Add data or days', 'Add country');
+  await page.getByRole('searchbox').fill('Greece');
+  await tapButtons(page, 'Greece');
+  await visit('top-up-expired', /^Pay €/);
+  await updateEsim(firestore, esim.id, { cancelledAt: Date.now() });
+  await visit('top-up-unavailable', 'No top-up possible');
+  await tapButtons(page, 'Close');
+  await visit('my-esim-cancelled', 'This order was cancelled');
+};
+
+const severalEsims: Scenario = async (context) => {
+  const { page, firestore, visit } = context;
+  const [europe, japan] = await Promise.all([
+    seedEsim(context),
+    seedEsim(context, { countryCodes: ['JP'] }),
+  ]);
+  await updateEsim(firestore, europe.esim.id, {
+    isProfileInstalled: true,
+    installedAt: Date.now(),
+  });
+  const topUpId = await seedTopUp(firestore, europe.esim);
+  await launchApp(page, createPendingRecords(europe, { kind: 'topUp', id: topUpId }));
+  await visit('my-esim-top-up-added', 'Top-up added');
+
+  await openLink(page, `farhop://esim#${japan.accessToken}`);
+  await page.getByRole('tab', { name: 'Japan' }).waitFor();
+  await setOnline(page, false);
+  await visit('my-esim-two-offline', /^Offline/);
+  await setOnline(page, true);
+  await updateEsim(firestore, europe.esim.id, {
+    ...createTripFields(7000),
+    expiresAt: Date.now() - DAY_MS,
+  });
+  await tapButtons(page, 'Past trips');
+  await visit('past-trips', /^Expired/);
+};
+
+const MANAGE_SHEETS = [
+  { stateName: 'manage-receipts', rowName: /^Receipts/, visibleText: /^Paid on/ },
+  { stateName: 'manage-nickname', rowName: /^Nickname/, visibleText: 'Save' },
+  { stateName: 'manage-share', rowName: /^Share/, visibleText: 'Share a link' },
+  { stateName: 'manage-move', rowName: /^Move/, visibleText: 'Get a new QR code' },
+  { stateName: 'manage-sign-out', rowName: /^Sign out/, visibleText: 'Sign them out' },
+  { stateName: 'manage-remove', rowName: /^Remove/, visibleText: 'It only leaves this app' },
+];
+
+const managing: Scenario = async (context) => {
+  const { page, firestore, visit } = context;
+  const { esim, accessToken } = await seedEsim(context);
+  const cart = { stops: [{ countryCode: 'PT', networkIds: ['pt-nos'] }], dataGb: 5, days: 7 };
+  await launchApp(page, { cart }, `/esim#${accessToken}`);
+  await tapButtons(page, /^Manage eSIM/);
+  await visit('manage', 'Travelling together');
+
+  for (const { stateName, rowName, visibleText } of MANAGE_SHEETS) {
+    await tapButtons(page, rowName);
+    await visit(stateName, visibleText);
+    await tapButtons(page, 'Close');
+  }
+  await tapButtons(page, /^Buy another for/);
+  await visit('manage-replace-cart', 'Keep it');
+  await tapButtons(page, 'Close', /^Cancel for/);
+  await visit('manage-cancel', /^You get €/);
+  await updateEsim(firestore, esim.id, { isProfileInstalled: true, installedAt: Date.now() });
+  await visit('manage-cancel-refused', 'can’t be cancelled');
+  await updateEsim(firestore, esim.id, { cancelledAt: Date.now() });
+  await visit('manage-cancelled', 'Your eSIM is cancelled');
+};
+
+export const ESIM_SCENARIOS = { lifecycle, severalEsims, managing };

@@ -1,0 +1,97 @@
+import { tapButtons } from '../support/manageSteps';
+import { searchCountries } from '../support/shopSteps';
+import { launchApp, openLink, setOnline } from './previewState';
+import type { Scenario } from './scenario';
+import { SAMPLE_CART } from './seedDocuments';
+
+const search: Scenario = async ({ page, visit }) => {
+  await launchApp(page);
+  await searchCountries(page, '');
+  await visit('search-all', 'Afghanistan');
+  await page.getByRole('searchbox').fill('san');
+  await visit('search-matches', /^Includes/);
+  await page.getByRole('searchbox').fill('xqzzy');
+  await visit('search-no-match', 'No match');
+  await page
+    .getByRole('searchbox')
+    .fill(
+      'Brussels, Amsterdam, Luxembourg, Berlin, Prague, Vienna, Budapest, Sarajevo, Athens, Xqzzy',
+    );
+  await visit('search-trip', 'Not recognised');
+  await tapButtons(page, 'Add 8 countries');
+  await visit('shop-full-route', 'Your route is full');
+  await tapButtons(page, /^Belgium/);
+  await page.getByRole('checkbox', { checked: true }).click();
+  await visit('shop-last-network', 'Keep at least one network');
+  await tapButtons(page, 'Remove');
+  await visit('shop-undo', 'Belgium removed');
+};
+
+const pricing: Scenario = async ({ page, visit }) => {
+  const withdrawnStop = { countryCode: 'AQ', networkIds: ['aq-withdrawn'] };
+  await launchApp(page, { cart: { ...SAMPLE_CART, stops: [...SAMPLE_CART.stops, withdrawnStop] } });
+  await visit('shop-route-changed', 'We updated your route');
+  await tapButtons(page, /Price details$/);
+  await visit('price-details', 'Tax included');
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await tapButtons(page, 'Choose data', 'Help me choose');
+  await visit('plan-estimate', 'Maps and rides');
+  await tapButtons(page, 'Close');
+  // The sheet keeps the focus until it has faded out.
+  await page.getByText('Maps and rides').waitFor({ state: 'detached' });
+  await page.getByRole('textbox', { name: 'Shared data' }).fill('101');
+  await visit('plan-out-of-range', 'Enter a whole number');
+  await setOnline(page, false);
+  await tapButtons(page, 'Increase: Shared data');
+  await visit('plan-offline', 'Connect to get a price');
+  await tapButtons(page, 'Back');
+  await visit('shop-offline', 'Connect to get a price');
+};
+
+const withoutEsim: Scenario = async ({ page, visit }) => {
+  await launchApp(page);
+  await tapButtons(page, 'Language and country');
+  await visit('locale-picker', 'Afghanistan');
+  await tapButtons(page, 'English, Language');
+  await visit('language-list', 'Deutsch');
+  await tapButtons(page, 'Close', 'Back', 'Notifications');
+  await visit('notifications-empty', 'Nothing yet');
+
+  await openLink(page, 'farhop://esim#malformed');
+  await visit('invalid-link', 'This link is no longer valid');
+  await tapButtons(page, 'E-mail me a new link');
+  await visit('recover', 'Lost the e-mail?');
+  await page.route('**/requestOrderLinks', (route) => route.fulfill({ json: { result: {} } }));
+  await page.getByRole('textbox', { name: 'The address you ordered with' }).fill('sam@example.com');
+  await tapButtons(page, 'E-mail me a new link');
+  await visit('recover-sent', 'Check your inbox');
+};
+
+const withoutBackend: Scenario = async ({ page, stack, visit }) => {
+  await page.route(
+    (url) => url.origin !== stack.previewOrigin,
+    () => undefined,
+  );
+  await launchApp(page);
+  await visit('shop-loading', 'Already bought one?');
+  await openLink(page, `farhop://esim#${'A'.repeat(43)}`);
+  await visit('order-link-loading', 'Opening your eSIM');
+};
+
+const failures: Scenario = async ({ page, stack, visit }) => {
+  await page.route(
+    (url) => url.origin !== stack.previewOrigin,
+    (route) => route.abort(),
+  );
+  await launchApp(page, {}, `/esim#${'A'.repeat(43)}`);
+  await visit('order-link-failed', 'We couldn’t open your link');
+  await tapButtons(page, 'Close');
+  await visit('shop-catalog-failed', 'We couldn’t load the countries');
+
+  // The locale picker sorts the countries while it renders.
+  await page.evaluate(() => Reflect.deleteProperty(Intl, 'Collator'));
+  await tapButtons(page, 'Language and country');
+  await visit('crash', 'Something went wrong');
+};
+
+export const SHOP_SCENARIOS = { search, pricing, withoutEsim, withoutBackend, failures };

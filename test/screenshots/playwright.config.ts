@@ -1,0 +1,12 @@
+import { defineConfig } from '@playwright/test';
+
+import baseConfig from '../../playwright.config';
+
+export default defineConfig({
+  ...baseConfig,
+  testDir: '.',
+  outputDir: '../../test-results/screenshots',
+  timeout: 300_000,
+  use: { ...baseConfig.use, deviceScaleFactor: 2 },
+  webServer: [baseConfig.webServer ?? []].flat().map((server) => ({ ...server, cwd: '../..' })),
+});
