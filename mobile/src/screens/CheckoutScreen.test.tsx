@@ -17,14 +17,12 @@ const CHECKOUT_URL = 'https://farhop.example/checkout/key';
 function createCheckoutServices() {
   const services = createFakeServices();
   const createQuote = jest.fn(createTestQuote);
-  const createOrder = jest
-    .fn()
-    .mockResolvedValue({
-      orderId,
-      esimId,
-      accessToken: TEST_ACCESS_TOKEN,
-      checkoutUrl: CHECKOUT_URL,
-    });
+  const createOrder = jest.fn().mockResolvedValue({
+    orderId,
+    esimId,
+    accessToken: TEST_ACCESS_TOKEN,
+    checkoutUrl: CHECKOUT_URL,
+  });
   Object.assign(services.backend.functions, { createQuote, createOrder });
   return { services, createQuote, createOrder };
 }

@@ -91,6 +91,16 @@ describe('order details', () => {
     expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
   });
 
+  it('keeps a typed nickname when its sheet is closed', async () => {
+    await renderManage();
+    await pressButtons(/^Nickname,/);
+
+    fireEvent.changeText(screen.getByPlaceholderText('Portugal – Italy'), 'Summer');
+    await pressButtons('Close');
+
+    expect(await screen.findByRole('heading', { name: 'Summer' })).toBeOnTheScreen();
+  });
+
   it('removes the eSIM and its secrets from this phone while offline', async () => {
     onlineManager.setOnline(false);
     const { services } = await renderManage();

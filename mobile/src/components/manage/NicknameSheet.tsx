@@ -26,7 +26,8 @@ export default function NicknameSheet({ esim, onClose }: Props): ReactElement {
       confirmLabel={t('manage.nickname.save')}
       action={action}
       isLocal
-      onClose={onClose}
+      // Closing saves too, so that a tap beside the sheet does not lose the typed text.
+      onClose={action.isError ? onClose : () => action.mutate()}
     >
       <TextField
         label={t('manage.nickname.title')}
