@@ -1,8 +1,21 @@
+import type { Page } from '@playwright/test';
+
 import { LANGUAGES } from '../../core/src/i18n/languages';
 import { setAppLanguage, setFontScale, waitForLayout } from './layout/displaySettings';
 import { findClippedText } from './layout/findClippedText';
 import { MAIN_SCENARIOS, test } from './scenarios';
 import { expect } from './support/fixtures';
+
+const MAX_FRAME_COUNT = 10;
+
+/** The route's list takes its height from `onLayout`, some frames after its text has changed. */
+async function findPersistentClipping(page: Page, allowsWordBreaks: boolean) {
+  for (let frameCount = 0; ; frameCount++) {
+    const problems = await findClippedText(page, { allowsWordBreaks });
+    if (problems.length === 0 || frameCount === MAX_FRAME_COUNT) return problems;
+    await waitForLayout(page);
+  }
+}
 
 test.use({ viewport: { width: 320, height: 568 } });
 
@@ -18,10 +31,9 @@ for (const [name, scenario] of Object.entries(MAIN_SCENARIOS)) {
         await setAppLanguage(page, language);
         for (const fontScale of [2, 1]) {
           await setFontScale(page, fontScale);
-          await waitForLayout(page);
           // At 200 %, a compound word can be wider than the screen.
           const allowsWordBreaks = fontScale > 1 && language !== 'en';
-          for (const problem of await findClippedText(page, { allowsWordBreaks }))
+          for (const problem of await findPersistentClipping(page, allowsWordBreaks))
             problems.push(`${stateName}, ${language}, ×${fontScale}: ${problem}`);
         }
       }

@@ -3,7 +3,12 @@ import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 import * as v from 'valibot';
 
-import { setAppLanguage, setFontScale, waitForLayout } from '../e2e/layout/displaySettings';
+import {
+  setAppLanguage,
+  setColorScheme,
+  setFontScale,
+  waitForLayout,
+} from '../e2e/layout/displaySettings';
 import { APP_SCENARIOS, test, WEB_SCENARIOS } from '../e2e/scenarios';
 import { OUTPUT_DIRECTORY, ScreenshotOptionsSchema } from './options';
 
@@ -27,7 +32,7 @@ async function writeScreenshots(page: Page, stateName: string, { isApp }: { isAp
     if (isApp) await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 
     for (const colorScheme of ['dark', 'light'] as const) {
-      await page.emulateMedia({ colorScheme });
+      await setColorScheme(page, colorScheme);
       if (isApp) await setFontScale(page, fontScale);
       // The first pass ends the transition through which the app notices the insets.
       await waitForLayout(page);

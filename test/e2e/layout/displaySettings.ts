@@ -12,6 +12,27 @@ export async function waitForLayout(page: Page) {
   });
 }
 
+/** Lets `setColorScheme` reach the page's media queries. Call it before the page loads. */
+export async function recordMediaQueries(page: Page) {
+  await page.addInitScript(() => {
+    const matchMedia = window.matchMedia.bind(window);
+    window.matchMedia = (media) => {
+      const query = matchMedia(media);
+      addEventListener('farhop:mediaChanged', () => {
+        if (media.includes('color-scheme'))
+          query.dispatchEvent(new MediaQueryListEvent('change', { media, matches: query.matches }));
+      });
+      return query;
+    };
+  });
+}
+
+export async function setColorScheme(page: Page, colorScheme: 'light' | 'dark') {
+  await page.emulateMedia({ colorScheme });
+  // Chromium drops its own event if a render reads `matches` before the next frame.
+  await page.evaluate(() => dispatchEvent(new Event('farhop:mediaChanged')));
+}
+
 /** Changes the language of the running app, and keeps its screen. */
 export async function setAppLanguage(page: Page, language: string) {
   await page.evaluate(
@@ -32,6 +53,7 @@ export async function setFontScale(page: Page, fontScale: number) {
   await page.evaluate(async (detail) => {
     dispatchEvent(new CustomEvent('farhop:fontScale', { detail }));
     await new Promise((resolve) => setTimeout(resolve));
+    await document.fonts.ready;
 
     // The props never reach the DOM, so they are read from the components that rendered the element.
     function getScale(element: Element) {

@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
-import { waitForLayout } from './displaySettings';
+import { setColorScheme, waitForLayout } from './displaySettings';
 
 async function createAxeBuilder(page: Page) {
   // Injecting axe's source again takes longer than running it. Legacy mode opens no second page.
@@ -14,7 +14,7 @@ async function analyzePage(
   colorScheme: 'light' | 'dark',
   options: Parameters<AxeBuilder['options']>[0],
 ) {
-  await page.emulateMedia({ colorScheme });
+  await setColorScheme(page, colorScheme);
   await waitForLayout(page);
   const axeBuilder = await createAxeBuilder(page);
   const { violations } = await axeBuilder

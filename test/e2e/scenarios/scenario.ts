@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import type { StackInfo } from '../../../dev/backend/control/startControlServer';
-import { waitForLayout } from '../layout/displaySettings';
+import { recordMediaQueries, waitForLayout } from '../layout/displaySettings';
 import { test as baseTest } from '../support/fixtures';
 
 /** Receives each state of a scenario while `page` shows it. */
@@ -34,8 +34,9 @@ export const test = baseTest.extend<Fixtures>({
   orderLocale: [{ language: 'en', countryCode: 'GB' }, { option: true }],
 
   runScenario: ({ page, firestore, stack, email, orderLocale }, use) =>
-    use((scenario, inspect) =>
-      scenario({
+    use(async (scenario, inspect) => {
+      await recordMediaQueries(page);
+      await scenario({
         page,
         firestore,
         stack,
@@ -46,6 +47,6 @@ export const test = baseTest.extend<Fixtures>({
           await waitForLayout(page);
           await baseTest.step(stateName, () => inspect(stateName));
         },
-      }),
-    ),
+      });
+    }),
 });
