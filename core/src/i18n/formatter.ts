@@ -48,6 +48,7 @@ export function createFormatter(locale: Locale, t: TFunction): Formatter {
   const localeTag = getLocaleTag(locale);
   const numberFormat = new Intl.NumberFormat(localeTag);
   const currencyFormats = new Map<string, Intl.NumberFormat>();
+  let hourOptions: Intl.ResolvedDateTimeFormatOptions | undefined;
 
   function formatNumber(value: number): string {
     return normalizeIntlText(numberFormat.format(value));
@@ -76,8 +77,8 @@ export function createFormatter(locale: Locale, t: TFunction): Formatter {
 
   /** A 24-hour clock pads the hour ("04:37"); a 12-hour clock does not ("4:37 AM"). */
   function getTimeOptions(): Intl.DateTimeFormatOptions {
-    const { hour12 } = new Intl.DateTimeFormat(localeTag, { hour: 'numeric' }).resolvedOptions();
-    return { hour: hour12 ? 'numeric' : '2-digit', minute: '2-digit' };
+    hourOptions ??= new Intl.DateTimeFormat(localeTag, { hour: 'numeric' }).resolvedOptions();
+    return { hour: hourOptions.hour12 ? 'numeric' : '2-digit', minute: '2-digit' };
   }
 
   function formatCountry(countryCode: string): string {
