@@ -2,8 +2,14 @@ import { defineConfig } from '@playwright/test';
 
 import { CHROMIUM_LAUNCH_OPTIONS } from './test/e2e/support/chromiumLaunchOptions';
 
+const LAYOUT_TESTS = ['accessibility.test.ts', 'clipping.test.ts'];
+
 export default defineConfig({
   testDir: 'test/e2e',
+  projects: [
+    { name: 'flows', testIgnore: LAYOUT_TESTS },
+    { name: 'layout', testMatch: LAYOUT_TESTS },
+  ],
   fullyParallel: true,
   workers: 2,
   forbidOnly: Boolean(process.env.CI),

@@ -1,5 +1,6 @@
 import { mkdirSync } from 'node:fs';
 import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 
 import { getAddress, getOrigin, getProjectId, type StackConfig } from '../backend/stackConfig';
@@ -57,7 +58,13 @@ export function startExpoDevServer(config: StackConfig): ChildProcess {
 export function startWebExport(config: StackConfig, outputDirectory: string): ChildProcess {
   return startExpo(
     config,
-    ['export', '--platform=web', `--output-dir=${outputDirectory}`],
+    // Metro's default uses one worker on two cores.
+    [
+      'export',
+      '--platform=web',
+      `--output-dir=${outputDirectory}`,
+      `--max-workers=${availableParallelism()}`,
+    ],
     /^Exported:/,
   );
 }

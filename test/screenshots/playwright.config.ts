@@ -4,6 +4,7 @@ import baseConfig from '../../playwright.config';
 
 export default defineConfig({
   ...baseConfig,
+  projects: [{ name: 'screenshots' }],
   testDir: '.',
   outputDir: '../../test-results/screenshots',
   timeout: 300_000,
