@@ -41,7 +41,7 @@ export async function startListening(
   return `${host === '0.0.0.0' ? '127.0.0.1' : host}:${address.port}`;
 }
 
-async function respond(
+async function sendResponse(
   handleRequest: RequestHandler,
   request: IncomingMessage,
   response: ServerResponse,
@@ -65,7 +65,7 @@ export async function startHttpServer(
   handleRequest: RequestHandler,
 ): Promise<RunningServer> {
   const server = createServer((request, response) => {
-    respond(handleRequest, request, response).catch((error: unknown) => {
+    sendResponse(handleRequest, request, response).catch((error: unknown) => {
       console.error(`${request.method} ${request.url} failed`, error);
       response.writeHead(500).end();
     });

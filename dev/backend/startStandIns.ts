@@ -4,7 +4,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import * as v from 'valibot';
 
 import { type FakeCarrier, startFakeCarrier } from './carrier/startFakeCarrier';
-import type { Closable } from './listen';
+import type { Closable } from './listenOnAddress';
 import { type FakePayPal, startFakePayPal } from './paypal/startFakePayPal';
 import { startFakePayPalSdk } from './paypalSdk/startFakePayPalSdk';
 import { type FakePushGateway, startFakePushGateway } from './push/startFakePushGateway';

@@ -2,7 +2,7 @@ import { Agent } from 'node:http';
 
 import { createProxyServer } from 'httpxy';
 
-import { type Closable, listen } from './listen';
+import { type Closable, listenOnAddress } from './listenOnAddress';
 import { getAddress, getFunctionsUrl, type StackConfig } from './stackConfig';
 
 /** Serves the `web` function at the root of an origin, as in production. */
@@ -11,7 +11,7 @@ export function startWebProxy(config: StackConfig): Promise<Closable> {
   // The emulator starts a process for each concurrent request, so a page's assets are queued.
   const assetAgent = new Agent({ maxSockets: 1 });
 
-  return listen(
+  return listenOnAddress(
     (request, response) => {
       const agent = request.url?.startsWith('/assets/') ? assetAgent : false;
       proxy.web(request, response, { agent }).catch(() => {

@@ -4,7 +4,7 @@ import { createWriteStream } from 'node:fs';
 import { createInterface } from 'node:readline';
 import { stripVTControlCharacters } from 'node:util';
 
-import type { Closable } from '../backend/listen';
+import type { Closable } from '../backend/listenOnAddress';
 
 /** The Firebase CLI waits up to 60 s for running functions, and only then stops Java. */
 const STOP_TIMEOUT_MS = 90_000;

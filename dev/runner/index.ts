@@ -5,9 +5,9 @@ import { startExpoDevServer } from './expo';
 import { parseArguments } from './parseArguments';
 import { assertPortsAreFree, assertPrerequisites } from './preflight';
 import { startBackend } from './startBackend';
-import { supervise } from './supervise';
+import { superviseProcesses } from './superviseProcesses';
 
-await supervise(async (supervisor) => {
+await superviseProcesses(async (supervisor) => {
   const config = parseArguments(process.argv.slice(2));
   await assertPrerequisites();
   await assertPortsAreFree(config);

@@ -1,6 +1,6 @@
 import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 
-import { listen } from '../backend/listen';
+import { listenOnAddress } from '../backend/listenOnAddress';
 import { getAddress } from '../backend/stackConfig';
 import { parseArguments } from './parseArguments';
 import { assertPortsAreFree, assertPrerequisites, findFreeStackConfig } from './preflight';
@@ -38,7 +38,7 @@ describe('assertPortsAreFree', () => {
   it('names the busy port and its server', async () => {
     const config = await findFreeStackConfig(13_000);
     const address = getAddress(config, 'firestore');
-    onTestFinished((await listen(() => {}, address)).close);
+    onTestFinished((await listenOnAddress(() => {}, address)).close);
 
     await expect(assertPortsAreFree(config)).rejects.toThrow(`${address.port} (firestore)`);
   });

@@ -9,7 +9,7 @@ import { startStandIns } from '../backend/startStandIns';
 import { startWebProxy } from '../backend/startWebProxy';
 import { startEmulators } from './startEmulators';
 import { startJobTimer } from './startJobTimer';
-import type { Supervisor } from './supervise';
+import type { Supervisor } from './superviseProcesses';
 import { warmFunctions } from './warmFunctions';
 import { watchBackend } from './watchBackend';
 

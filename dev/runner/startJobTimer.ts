@@ -1,6 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 
-import type { Closable } from '../backend/listen';
+import type { Closable } from '../backend/listenOnAddress';
 import { getFunctionsUrl, type StackConfig } from '../backend/stackConfig';
 
 const JOB_INTERVAL_MS = 5000;

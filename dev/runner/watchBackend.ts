@@ -9,7 +9,7 @@ import {
 } from '@farhop/backend/scripts/buildOptions';
 import { context } from 'esbuild';
 
-import type { Closable } from '../backend/listen';
+import type { Closable } from '../backend/listenOnAddress';
 import type { StackConfig } from '../backend/stackConfig';
 import { REPOSITORY_DIRECTORY } from './paths';
 

@@ -20,7 +20,7 @@ const [entry] = buildWidgetTimeline(esim, localizer, TEST_NOW);
 const FLAG_URIS = ['file:///PT.png', 'file:///IT.png'];
 const props = buildIosWidgetProps(entry, FLAG_URIS, false);
 
-function render(
+function renderWidget(
   widgetProps: Partial<IosWidgetProps>,
   widgetFamily: IosFamily,
   style: WidgetStyle = 'bars',
@@ -54,7 +54,10 @@ describe('the iOS widget in the runtime of its extension', () => {
   it.each(['systemSmall', 'systemMedium'] as const)(
     'redraws %s with the same values when the style is switched to circles',
     (family) => {
-      const [bars, circles] = [render(props, family, 'bars'), render(props, family, 'circles')];
+      const [bars, circles] = [
+        renderWidget(props, family, 'bars'),
+        renderWidget(props, family, 'circles'),
+      ];
 
       expect(listMeters(bars)).toEqual(['ProgressView 0.64', 'ProgressView 0.9']);
       expect(listMeters(circles)).toEqual(['GaugeView 0.64', 'GaugeView 0.9']);
@@ -66,7 +69,7 @@ describe('the iOS widget in the runtime of its extension', () => {
   );
 
   it('shows route, data and days on the lock screen', () => {
-    expect(listTexts(render(props, 'accessoryRectangular'))).toEqual([
+    expect(listTexts(renderWidget(props, 'accessoryRectangular'))).toEqual([
       'Portugal – Italy',
       '6.4',
       'of 10 GB',
@@ -75,7 +78,7 @@ describe('the iOS widget in the runtime of its extension', () => {
   });
 
   it('opens the eSIM on a tap', () => {
-    expect(findModifier(render(props, 'systemSmall'), 'widgetURL')?.url).toBe(
+    expect(findModifier(renderWidget(props, 'systemSmall'), 'widgetURL')?.url).toBe(
       'farhop://my-esim/11111111-1111-4111-8111-111111111111',
     );
   });
@@ -93,13 +96,13 @@ describe('the iOS widget in the runtime of its extension', () => {
   it('invites to the shop when there is no eSIM', () => {
     const [emptyEntry] = buildWidgetTimeline(null, localizer, TEST_NOW);
 
-    const widget = render(buildIosWidgetProps(emptyEntry, [], false), 'systemSmall');
+    const widget = renderWidget(buildIosWidgetProps(emptyEntry, [], false), 'systemSmall');
 
     expect(listTexts(widget)).toEqual(['No eSIM yet', 'Plan your trip']);
   });
 
   it('draws a placeholder without props', () => {
-    expect(listTexts(render({}, 'systemMedium'))).toEqual(['Farhop']);
+    expect(listTexts(renderWidget({}, 'systemMedium'))).toEqual(['Farhop']);
   });
 
   it.each([
@@ -114,7 +117,7 @@ describe('the iOS widget in the runtime of its extension', () => {
         isSystemRightToLeft,
       );
 
-      expect(listImages(render(mirroredProps, 'systemSmall'))).toEqual(expectedImages);
+      expect(listImages(renderWidget(mirroredProps, 'systemSmall'))).toEqual(expectedImages);
     },
   );
 });

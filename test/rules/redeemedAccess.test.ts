@@ -15,14 +15,14 @@ const backend = await useTestBackend();
 const { dependencies } = backend;
 const environment = await useRulesEnvironment(backend.projectId);
 
-function connect({ uid, esimIds }: TestPhone) {
+function connectPhone({ uid, esimIds }: TestPhone) {
   return environment.authenticatedContext(uid, { esimIds }).firestore();
 }
 
 /** Records `exists` of each snapshot, and the code of an error. */
 async function listenToEsim(phone: TestPhone, esimId: string) {
   const updates: (boolean | string)[] = [];
-  const unsubscribe = connect(phone)
+  const unsubscribe = connectPhone(phone)
     .doc(`esims/${esimId}`)
     .onSnapshot(
       (snapshot) => updates.push(snapshot.exists),
@@ -89,16 +89,20 @@ describe('a phone with 21 linked eSIMs', async () => {
   });
 
   it('can query the events of those 20 at once', async () => {
-    const query = connect(phone).collection('notificationEvents').where('esimId', 'in', newerIds);
+    const query = connectPhone(phone)
+      .collection('notificationEvents')
+      .where('esimId', 'in', newerIds);
     expect((await query.orderBy('createdAt', 'desc').get()).empty).toBe(true);
   });
 
   it('reads the oldest only after redeeming its token again', async () => {
-    await assertFails(connect(phone).doc(`esims/${oldest.esimId}`).get());
+    await assertFails(connectPhone(phone).doc(`esims/${oldest.esimId}`).get());
 
     const relinkedPhone = await linkTestPhone(backend, oldest.accessToken, phone.uid);
 
     expect(relinkedPhone.esimIds).toEqual([...newerIds.slice(1), oldest.esimId]);
-    expect((await connect(relinkedPhone).doc(`esims/${oldest.esimId}`).get()).exists).toBe(false);
+    expect((await connectPhone(relinkedPhone).doc(`esims/${oldest.esimId}`).get()).exists).toBe(
+      false,
+    );
   });
 });

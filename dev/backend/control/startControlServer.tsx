@@ -7,7 +7,7 @@ import express, { type ErrorRequestHandler } from 'express';
 import type { VNode } from 'preact';
 import { render } from 'preact-render-to-string';
 
-import { type Closable, listen } from '../listen';
+import { type Closable, listenOnAddress } from '../listenOnAddress';
 import { getAddress, getEmulatorVariables, getOrigin, getProjectId } from '../stackConfig';
 import { createControlActions } from './controlActions';
 import type { ControlContext } from './controlContext';
@@ -91,5 +91,5 @@ export function startControlServer(context: ControlContext): Promise<Closable> {
     });
   }
 
-  return listen(app.use(sendError), getAddress(config, 'control'));
+  return listenOnAddress(app.use(sendError), getAddress(config, 'control'));
 }

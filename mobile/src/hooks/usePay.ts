@@ -9,7 +9,7 @@ import type { QuoteRequest } from '../lib/payments/quoteQuery';
 import { type PurchaseInput, startPurchase } from '../lib/payments/startPurchase';
 
 export type PayState = {
-  pay: (input: PurchaseInput) => void;
+  startPayment: (input: PurchaseInput) => void;
   isStarting: boolean;
   /** Pass both to `PaymentFailureNotice`. */
   failure: { notice: PaymentNotice | undefined; error: Error | null };
@@ -33,7 +33,7 @@ export function usePay(returnedNotice: PaymentNotice | undefined): PayState {
     onSettled: () => (isStartingRef.current = false),
   });
 
-  function pay(input: PurchaseInput): void {
+  function startPayment(input: PurchaseInput): void {
     if (isStartingRef.current) return;
     const purchase = findUnresolvedPurchase(input.request);
     // Another payment is offered only once the earlier one is known not to charge.
@@ -44,5 +44,9 @@ export function usePay(returnedNotice: PaymentNotice | undefined): PayState {
   }
 
   const notice = data === null ? 'priceChanged' : returnedNotice;
-  return { pay, isStarting: isPending, failure: { notice: isPending ? undefined : notice, error } };
+  return {
+    startPayment,
+    isStarting: isPending,
+    failure: { notice: isPending ? undefined : notice, error },
+  };
 }

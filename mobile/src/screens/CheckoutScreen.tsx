@@ -36,7 +36,7 @@ export default function CheckoutScreen({
   const { stops } = request;
   const hasRoute = stops.length > 0;
   const quoteState = useQuote(request, { isEnabled: hasRoute });
-  const { pay, isStarting, failure } = usePay(route.params?.paymentNotice);
+  const { startPayment, isStarting, failure } = usePay(route.params?.paymentNotice);
   const scrollRef = useScrollToNotice(failure.error ?? failure.notice);
   const { control, handleSubmit } = useForm<EmailForm>({
     defaultValues: { email: preferences.useStore.getState().emailDraft },
@@ -46,7 +46,7 @@ export default function CheckoutScreen({
   function submitPayment(displayedTotalCents: number): void {
     void handleSubmit(({ email }) => {
       Keyboard.dismiss();
-      pay({ request, displayedTotalCents, email: email.trim() });
+      startPayment({ request, displayedTotalCents, email: email.trim() });
     })();
   }
 

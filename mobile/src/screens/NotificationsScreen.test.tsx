@@ -18,7 +18,7 @@ const changeEsim = (changedEsim: Esim) => actAsync(() => writeServerEsim(service
 const listDisplayedTitles = () =>
   services.pushGateway.display.mock.calls.map(([alert]) => alert.title);
 
-async function launch() {
+async function launchWithEsim() {
   await launchApp(services);
   await findButton(/^Notifications/);
 }
@@ -32,7 +32,7 @@ beforeEach(async () => {
 
 describe('the list', () => {
   it('clears the dot when it is opened', async () => {
-    await launch();
+    await launchWithEsim();
     await changeEsim(activeEsim);
 
     await pressButtons('Notifications, some unread');
@@ -43,7 +43,7 @@ describe('the list', () => {
   });
 
   it('keeps its events for a launch without a connection', async () => {
-    await launch();
+    await launchWithEsim();
     await changeEsim(activeEsim);
 
     await launchApp({ ...services, loadBackend: () => new Promise(() => undefined) });
@@ -53,7 +53,7 @@ describe('the list', () => {
   });
 
   it('leads from a data warning to the top-up', async () => {
-    await launch();
+    await launchWithEsim();
     await changeEsim({ ...activeEsim, usedMb: 8000 });
     await pressButtons(/^Notifications/);
 
@@ -64,7 +64,7 @@ describe('the list', () => {
 
   it('fills when push is denied, and links to the settings', async () => {
     services.pushGateway.getPermission.mockResolvedValue('denied');
-    await launch();
+    await launchWithEsim();
     await changeEsim(activeEsim);
     await pressButtons('Notifications, some unread');
 
@@ -78,10 +78,10 @@ describe('the list', () => {
 
 describe('an alert', () => {
   it('is displayed once, for the most urgent of simultaneous events, also across launches', async () => {
-    await launch();
+    await launchWithEsim();
     await changeEsim({ ...activeEsim, usedMb: 9000 });
 
-    await launch();
+    await launchWithEsim();
 
     expect(listDisplayedTitles()).toEqual(['10% of your data is left']);
   });
@@ -89,7 +89,7 @@ describe('an alert', () => {
   it('is not displayed for events from before the eSIM was linked', async () => {
     writeServerEsim(services, activeEsim);
 
-    await launch();
+    await launchWithEsim();
 
     expect(await findButton('Notifications, some unread')).toBeOnTheScreen();
     expect(listDisplayedTitles()).toEqual([]);
@@ -101,7 +101,7 @@ describe('the last-day alert', () => {
 
   beforeEach(async () => {
     liveEsim = writeServerEsim(services, activeEsim);
-    await launch();
+    await launchWithEsim();
     await waitFor(() => expect(services.pushGateway.schedule).toHaveBeenCalled());
   });
 
@@ -142,7 +142,7 @@ describe('the last-day alert', () => {
 it('offers the permission beside the QR code, and then registers the device token', async () => {
   services.pushGateway.getPermission.mockResolvedValue('undetermined');
   services.pushGateway.getDeviceToken.mockResolvedValue('device-token');
-  await launch();
+  await launchWithEsim();
   await pressButtons('Install your eSIM');
 
   await pressButtons('Allow');

@@ -42,7 +42,7 @@ export default function PaymentScreen({ navigation, route }: ScreenProps<'Paymen
     else navigation.popTo('TopUp', { esimId, paymentNotice });
   }
 
-  function close(): void {
+  function handleClose(): void {
     if (isRefund(state)) discardPurchase(services, pendingPurchase).catch(reportError);
     navigation.reset(createHomeState());
   }
@@ -65,7 +65,7 @@ export default function PaymentScreen({ navigation, route }: ScreenProps<'Paymen
   return (
     <Screen
       title={isPaid ? t('payment.receivedTitle') : t('payment.title')}
-      startButton={<CloseButton onPress={close} />}
+      startButton={<CloseButton onPress={handleClose} />}
       step={kind === 'order' ? orderStep : undefined}
       footer={
         isRefund(state) && <Button label={t('common.retry')} onPress={() => returnToPayButton()} />

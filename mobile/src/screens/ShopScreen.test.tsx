@@ -20,7 +20,7 @@ function pressButton(name: string | RegExp) {
   fireEvent.press(screen.getByRole('button', { name }));
 }
 
-function search(query: string) {
+function searchCountries(query: string) {
   pressButton(/^Search/);
   fireEvent.changeText(screen.getByRole('searchbox'), query);
 }
@@ -78,7 +78,7 @@ describe('route', () => {
     await renderShop(['PT', 'ES', 'FR', 'IT', 'GR', 'DE', 'IE', 'US']);
     expect(screen.getByRole('button', { name: 'Add country' })).toBeDisabled();
 
-    search('Japan');
+    searchCountries('Japan');
 
     expect(screen.getByRole('button', { name: 'Japan' })).toBeDisabled();
   });
@@ -184,25 +184,25 @@ describe('search', () => {
     ['USA', 'United States, Matches “USA”'],
     ['Germny', 'Germany, Did you mean Germany?'],
   ])('says why "%s" matched', (query, expectedName) => {
-    search(query);
+    searchCountries(query);
 
     expect(screen.getByRole('button', { name: expectedName })).toBeEnabled();
   });
 
   it.each(['Hong Kong, Not covered', 'France, Added'])('disables the row "%s"', (name) => {
-    search(name.slice(0, 6));
+    searchCountries(name.slice(0, 6));
 
     expect(screen.getByRole('button', { name })).toBeDisabled();
   });
 
   it('says when nothing matches', () => {
-    search('qqqq');
+    searchCountries('qqqq');
 
     expect(screen.getByText('No match')).toBeOnTheScreen();
   });
 
   it('adds the first result with the return key', () => {
-    search('Tokyo');
+    searchCountries('Tokyo');
 
     fireEvent(screen.getByRole('searchbox'), 'submitEditing');
 
@@ -210,7 +210,7 @@ describe('search', () => {
   });
 
   it('adds a pasted trip with one tap', () => {
-    search('Lisbon, Madrid → Paris and Rome');
+    searchCountries('Lisbon, Madrid → Paris and Rome');
 
     pressButton('Add 3 countries');
 
@@ -218,7 +218,7 @@ describe('search', () => {
   });
 
   it('lists the parts of a trip that it cannot add', () => {
-    search('Lisbon, Narnia, Hong Kong');
+    searchCountries('Lisbon, Narnia, Hong Kong');
 
     expect(screen.getByText('Narnia')).toBeOnTheScreen();
     expect(screen.getByText('Hong Kong')).toBeOnTheScreen();
@@ -230,7 +230,7 @@ it('redeems an order link that is pasted into the search field', async () => {
   const redeemToken = jest.fn(() => new Promise(() => undefined));
   services.backend.functions.redeemToken = redeemToken;
   await renderShop([], services);
-  search(`https://farhop.example/esim#${TEST_ACCESS_TOKEN}`);
+  searchCountries(`https://farhop.example/esim#${TEST_ACCESS_TOKEN}`);
 
   pressButton(/^Open my eSIM/);
 

@@ -3,16 +3,16 @@ import { join } from 'node:path';
 
 import express from 'express';
 
-import { listen } from '../../../dev/backend/listen';
+import { listenOnAddress } from '../../../dev/backend/listenOnAddress';
 import { getAddress, type StackConfig } from '../../../dev/backend/stackConfig';
 import { startWebExport } from '../../../dev/runner/expo';
-import type { Supervisor } from '../../../dev/runner/supervise';
+import type { Supervisor } from '../../../dev/runner/superviseProcesses';
 
 export function serveStaticApp(root: string, address: { host: string; port: number }) {
   const app = express()
     .use(express.static(root))
     .use((_request, response) => response.sendFile('index.html', { root }));
-  return listen(app, address);
+  return listenOnAddress(app, address);
 }
 
 /** Exports the app for the web and serves it at the stack's preview address. */

@@ -18,7 +18,7 @@ const functions = createEsimFunctions(backend.context);
 
 type LinkedOrder = { esimId: string; orderId: string; buyer: TestPhone };
 
-function replace({ esimId, buyer }: LinkedOrder, profileReplacementCount = 0) {
+function replaceTestProfile({ esimId, buyer }: LinkedOrder, profileReplacementCount = 0) {
   return callFunction(functions.replaceProfile, { esimId, profileReplacementCount }, buyer);
 }
 
@@ -44,7 +44,7 @@ async function expectOneReplacement({ esimId, orderId }: LinkedOrder) {
 async function timeOutReplacement(order: LinkedOrder) {
   const { esimId } = order;
   provider.addFault({ method: 'replaceProfile', mode: 'timeoutAfterApply', count: 1, esimId });
-  await expectRefusal(replace(order), 'carrierUnavailable');
+  await expectRefusal(replaceTestProfile(order), 'carrierUnavailable');
 }
 
 describe('replaceProfile', () => {
@@ -52,7 +52,7 @@ describe('replaceProfile', () => {
     const order = await createActiveEsim(backend, 1200);
     const { stops, expiresAt } = await readEsim(dependencies, order.esimId);
 
-    await replace(order);
+    await replaceTestProfile(order);
 
     await expectOneReplacement(order);
     expect(await readEsim(dependencies, order.esimId)).toMatchObject({
@@ -65,7 +65,7 @@ describe('replaceProfile', () => {
 
   it('marks the new profile as installed only once the carrier reports it', async () => {
     const order = await createActiveEsim(backend);
-    await replace(order);
+    await replaceTestProfile(order);
     expect((await syncUsage(dependencies, order.esimId)).isProfileInstalled).toBe(false);
 
     provider.install(order.esimId);
@@ -75,20 +75,20 @@ describe('replaceProfile', () => {
   it('yields one profile when the carrier times out and the caller retries', async () => {
     const order = await createActiveEsim(backend);
     await timeOutReplacement(order);
-    await replace(order);
+    await replaceTestProfile(order);
     await expectOneReplacement(order);
   });
 
   it('yields one profile when the caller repeats a completed request', async () => {
     const order = await createActiveEsim(backend);
-    await replace(order);
-    await replace(order);
+    await replaceTestProfile(order);
+    await replaceTestProfile(order);
     await expectOneReplacement(order);
   });
 
   it('yields one profile for two concurrent requests', async () => {
     const order = await createActiveEsim(backend);
-    await Promise.all([replace(order), replace(order)]);
+    await Promise.all([replaceTestProfile(order), replaceTestProfile(order)]);
     await expectOneReplacement(order);
   });
 
@@ -104,7 +104,7 @@ describe('replaceProfile', () => {
     await timeOutReplacement(order);
     provider.addFault({ method: 'replaceProfile', mode: 'rejected', count: 2 });
 
-    await expectRefusal(replace(order), 'carrierUnavailable');
+    await expectRefusal(replaceTestProfile(order), 'carrierUnavailable');
     await runUsageJobAfter(backend, MINUTE_MS);
     await runUsageJobAfter(backend, MINUTE_MS);
     await expectOneReplacement(order);
@@ -114,28 +114,28 @@ describe('replaceProfile', () => {
     const order = await createActiveEsim(backend);
     provider.addFault({ method: 'replaceProfile', mode: 'rejected', count: 1 });
 
-    await expectRefusal(replace(order), 'conflict');
+    await expectRefusal(replaceTestProfile(order), 'conflict');
     await runUsageJobAfter(backend, MINUTE_MS);
     expect(getCarrierProfiles(order.esimId)).toHaveLength(1);
   });
 
   it('refuses a fourth replacement', async () => {
     const order = await createActiveEsim(backend);
-    for (const count of [0, 1, 2]) await replace(order, count);
+    for (const count of [0, 1, 2]) await replaceTestProfile(order, count);
 
-    await expectRefusal(replace(order, 3), 'replacementLimitExceeded');
+    await expectRefusal(replaceTestProfile(order, 3), 'replacementLimitExceeded');
     expect(getCarrierProfiles(order.esimId)).toHaveLength(4);
   });
 
   it('refuses an expired eSIM', async () => {
     const order = await createActiveEsim(backend);
     backend.clock.advance(10 * DAY_MS);
-    await expectRefusal(replace(order), 'esimExpired');
+    await expectRefusal(replaceTestProfile(order), 'esimExpired');
   });
 
   it('refuses a cancelled eSIM', async () => {
     const order = await buyAndLinkTestEsim(backend);
     await cancelOrder(dependencies, order.buyer, { esimId: order.esimId });
-    await expectRefusal(replace(order), 'esimCancelled');
+    await expectRefusal(replaceTestProfile(order), 'esimCancelled');
   });
 });

@@ -46,7 +46,7 @@ export default function TopUpForm({
   const isEmpty = findTopUpErrorCode(esim, additions, now) === 'emptyTopUp';
   // Behind the Payment screen, the server would refuse a quote with `topUpInProgress`.
   const quoteState = useQuote(request, { isEnabled: isFocused && !isEmpty });
-  const { pay, isStarting, failure } = usePay(paymentNotice);
+  const { startPayment, isStarting, failure } = usePay(paymentNotice);
   const scrollRef = useScrollToNotice(failure.error ?? failure.notice);
   const { removeCountry, undo } = useStopRemoval(request.addStops, (addStops) =>
     draft.updateChoice({ addStops }),
@@ -54,7 +54,7 @@ export default function TopUpForm({
 
   function submitPayment(displayedTotalCents: number): void {
     Keyboard.dismiss();
-    pay({ request, displayedTotalCents });
+    startPayment({ request, displayedTotalCents });
   }
 
   const footer = (

@@ -48,7 +48,7 @@ export function watchAsHolder<Value>(
     }).finally(() => cancelCurrentAttempt());
   }
 
-  function subscribe(): void {
+  function startSubscription(): void {
     hasReceivedValue = false;
     requestAsHolder(services, esimId, watchUntilError).catch(scheduleResubscription);
   }
@@ -56,13 +56,13 @@ export function watchAsHolder<Value>(
   function scheduleResubscription(): void {
     if (!isActive) return;
     // A subscription that worked until now has lost its claim, and restores it without a delay.
-    if (hasReceivedValue) return subscribe();
+    if (hasReceivedValue) return startSubscription();
     onDisconnect();
-    const timer = setTimeout(subscribe, RESUBSCRIBE_DELAY_MS);
+    const timer = setTimeout(startSubscription, RESUBSCRIBE_DELAY_MS);
     cancelCurrentAttempt = () => clearTimeout(timer);
   }
 
-  subscribe();
+  startSubscription();
   return () => {
     isActive = false;
     cancelCurrentAttempt();

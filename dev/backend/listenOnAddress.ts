@@ -3,7 +3,7 @@ import { createServer, type RequestListener } from 'node:http';
 
 export type Closable = { close: () => Promise<void> };
 
-export async function listen(
+export async function listenOnAddress(
   handleRequest: RequestListener,
   address: { host: string; port: number },
 ): Promise<Closable> {

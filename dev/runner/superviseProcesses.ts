@@ -1,4 +1,4 @@
-import type { Closable } from '../backend/listen';
+import type { Closable } from '../backend/listenOnAddress';
 import type { ChildProcess } from './childProcess';
 
 export type Supervisor = {
@@ -9,7 +9,9 @@ export type Supervisor = {
 };
 
 /** Runs until a signal or a failure, then closes each part in reverse order and exits. */
-export async function supervise(start: (supervisor: Supervisor) => Promise<void>): Promise<never> {
+export async function superviseProcesses(
+  start: (supervisor: Supervisor) => Promise<void>,
+): Promise<never> {
   const parts: Closable[] = [];
 
   const failure = await new Promise<unknown>((stop) => {
