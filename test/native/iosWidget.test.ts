@@ -20,7 +20,7 @@ const [entry] = buildWidgetTimeline(esim, localizer, TEST_NOW);
 const FLAG_URIS = ['file:///PT.png', 'file:///IT.png'];
 const props = buildIosWidgetProps(entry, FLAG_URIS, false);
 
-function renderWidget(
+function renderFamily(
   widgetProps: Partial<IosWidgetProps>,
   widgetFamily: IosFamily,
   style: WidgetStyle = 'bars',
@@ -55,8 +55,8 @@ describe('the iOS widget in the runtime of its extension', () => {
     'redraws %s with the same values when the style is switched to circles',
     (family) => {
       const [bars, circles] = [
-        renderWidget(props, family, 'bars'),
-        renderWidget(props, family, 'circles'),
+        renderFamily(props, family, 'bars'),
+        renderFamily(props, family, 'circles'),
       ];
 
       expect(listMeters(bars)).toEqual(['ProgressView 0.64', 'ProgressView 0.9']);
@@ -69,7 +69,7 @@ describe('the iOS widget in the runtime of its extension', () => {
   );
 
   it('shows route, data and days on the lock screen', () => {
-    expect(listTexts(renderWidget(props, 'accessoryRectangular'))).toEqual([
+    expect(listTexts(renderFamily(props, 'accessoryRectangular'))).toEqual([
       'Portugal – Italy',
       '6.4',
       'of 10 GB',
@@ -78,7 +78,7 @@ describe('the iOS widget in the runtime of its extension', () => {
   });
 
   it('opens the eSIM on a tap', () => {
-    expect(findModifier(renderWidget(props, 'systemSmall'), 'widgetURL')?.url).toBe(
+    expect(findModifier(renderFamily(props, 'systemSmall'), 'widgetURL')?.url).toBe(
       'farhop://my-esim/11111111-1111-4111-8111-111111111111',
     );
   });
@@ -96,13 +96,13 @@ describe('the iOS widget in the runtime of its extension', () => {
   it('invites to the shop when there is no eSIM', () => {
     const [emptyEntry] = buildWidgetTimeline(null, localizer, TEST_NOW);
 
-    const widget = renderWidget(buildIosWidgetProps(emptyEntry, [], false), 'systemSmall');
+    const widget = renderFamily(buildIosWidgetProps(emptyEntry, [], false), 'systemSmall');
 
     expect(listTexts(widget)).toEqual(['No eSIM yet', 'Plan your trip']);
   });
 
   it('draws a placeholder without props', () => {
-    expect(listTexts(renderWidget({}, 'systemMedium'))).toEqual(['Farhop']);
+    expect(listTexts(renderFamily({}, 'systemMedium'))).toEqual(['Farhop']);
   });
 
   it.each([
@@ -117,7 +117,7 @@ describe('the iOS widget in the runtime of its extension', () => {
         isSystemRightToLeft,
       );
 
-      expect(listImages(renderWidget(mirroredProps, 'systemSmall'))).toEqual(expectedImages);
+      expect(listImages(renderFamily(mirroredProps, 'systemSmall'))).toEqual(expectedImages);
     },
   );
 });
