@@ -68,6 +68,18 @@ describe('order details', () => {
     await expectText(/^Sold by Farhop Ltd/);
   });
 
+  it('shows a refund that completes while the receipts are open', async () => {
+    const { services } = await renderManage();
+    const { orderId } = createTestEsim();
+    services.backend.purchases.set(orderId, createTestOrder({ ...PAID, state: 'refunding' }));
+    await pressButtons(/^Receipts,/);
+    await expectText('Refund on its way');
+
+    services.backend.purchases.set(orderId, createTestOrder({ ...PAID, state: 'refunded' }));
+
+    expect(await screen.findByText('Refunded', {}, { timeout: 15_000 })).toBeOnTheScreen();
+  });
+
   it('loads the receipts again after a failure', async () => {
     const { services } = await renderManage();
     services.backend.fetchTopUps.mockRejectedValueOnce(new Error('Invalid document'));
