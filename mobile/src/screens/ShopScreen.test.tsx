@@ -244,3 +244,9 @@ it('opens the language picker when it is not the home screen', async () => {
 
   expect(await screen.findByRole('heading', { name: 'Country' })).toBeOnTheScreen();
 });
+
+it('keeps the bell when it is not the home screen', async () => {
+  await renderStack(createFakeServices(), { name: 'LocalePicker' }, { name: 'Shop' });
+
+  expect(await screen.findByRole('button', { name: 'Notifications' })).toBeOnTheScreen();
+});

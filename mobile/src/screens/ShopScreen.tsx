@@ -8,6 +8,7 @@ import { useAnimatedRef } from 'react-native-reanimated';
 import BackButton from '../components/common/BackButton';
 import HeaderButton from '../components/common/HeaderButton';
 import Notice from '../components/common/Notice';
+import Row from '../components/common/Row';
 import Screen from '../components/common/Screen';
 import BellButton from '../components/notifications/BellButton';
 import PendingPurchaseNotice from '../components/purchase/PendingPurchaseNotice';
@@ -76,8 +77,12 @@ export default function ShopScreen({ navigation, route }: ScreenProps<'Shop'>): 
   return (
     <Screen
       startButton={isHome ? localeButton : <BackButton />}
-      // Above My eSIM, which has the bell, this is the only way to the language short of Checkout.
-      endButton={isHome ? <BellButton /> : localeButton}
+      endButton={
+        <Row>
+          {!isHome && localeButton}
+          <BellButton />
+        </Row>
+      }
       map={{ countryCodes }}
       hero={!hasRoute && <ShopHero />}
       heroHeight={Math.round(height * HERO_HEIGHT_RATIOS[hasRoute ? 'route' : 'empty'])}
