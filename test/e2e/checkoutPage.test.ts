@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { TEST_CARDS } from '../../dev/backend/paypal/testCards';
 import { test as baseTest, expect, runControlAction } from './support/fixtures';
-import { answerDialog, payWithCard } from './support/payWithCard';
+import { clickDialogButton, payWithCard } from './support/payWithCard';
 
 type UnpaidOrder = { orderId: string; checkoutUrl: string };
 
@@ -64,10 +64,12 @@ test('an incomplete card number is marked beside its field', async ({ page, orde
 test('a cancelled 3-D Secure challenge can be repeated', async ({ page, order }) => {
   await page.goto(order.checkoutUrl);
   await payWithCard(page, TEST_CARDS.authenticationPassed);
-  await answerDialog(page, '3-D Secure', 'Cancel');
+  await clickDialogButton(page, '3-D Secure', 'Cancel');
 
   await page.getByRole('button', { name: /^Pay €/ }).click();
-  await expectReturnToApp(page, PAID_HEADING, () => answerDialog(page, '3-D Secure', 'Approve'));
+  await expectReturnToApp(page, PAID_HEADING, () =>
+    clickDialogButton(page, '3-D Secure', 'Approve'),
+  );
 
   await expect.poll(() => getCaptureStatuses(order)).toEqual(['COMPLETED']);
 });
@@ -81,10 +83,12 @@ for (const [buttonName, dialogTitle] of [
   test(`${buttonName} pays after one cancelled approval`, async ({ page, order }) => {
     await page.goto(order.checkoutUrl);
     await clickButton(page, buttonName);
-    await answerDialog(page, dialogTitle, 'Cancel');
+    await clickDialogButton(page, dialogTitle, 'Cancel');
 
     await clickButton(page, buttonName);
-    await expectReturnToApp(page, PAID_HEADING, () => answerDialog(page, dialogTitle, 'Approve'));
+    await expectReturnToApp(page, PAID_HEADING, () =>
+      clickDialogButton(page, dialogTitle, 'Approve'),
+    );
 
     await expect.poll(() => getCaptureStatuses(order)).toEqual(['COMPLETED']);
   });

@@ -40,7 +40,7 @@ export async function* payOnPage(
 
   const approve = (paymentMethod: 'card' | 'paypal') =>
     invoke(simulation, random, (backend) =>
-      createPurchaseSteps(backend).approve(checkout, cardName, paymentMethod),
+      createPurchaseSteps(backend).approveCheckout(checkout, cardName, paymentMethod),
     );
   const payPalOrderId = await approve('card');
   const payPalOrderIds = [payPalOrderId];
@@ -53,7 +53,9 @@ export async function* payOnPage(
     payPalOrderIds
       .filter((id) => id !== null)
       .map((id) =>
-        invoke(simulation, random, (backend) => createPurchaseSteps(backend).capture(checkout, id)),
+        invoke(simulation, random, (backend) =>
+          createPurchaseSteps(backend).captureCheckout(checkout, id),
+        ),
       ),
   );
 }

@@ -78,7 +78,7 @@ export function createPurchaseSteps(backend: TestBackend) {
   }
 
   /** Returns the id of the approved PayPal order. */
-  async function approve(
+  async function approveCheckout(
     { checkoutKey }: Checkout,
     cardName: TestCardName = 'success',
     paymentMethod: PaymentMethod = 'card',
@@ -96,12 +96,12 @@ export function createPurchaseSteps(backend: TestBackend) {
     return payPalOrderId;
   }
 
-  async function capture({ checkoutKey }: Checkout, payPalOrderId?: string) {
+  async function captureCheckout({ checkoutKey }: Checkout, payPalOrderId?: string) {
     return (await capturePayment(dependencies, { checkoutKey, payPalOrderId })).payment;
   }
 
-  async function pay(checkout: Checkout, cardName?: TestCardName) {
-    return capture(checkout, await approve(checkout, cardName));
+  async function payCheckout(checkout: Checkout, cardName?: TestCardName) {
+    return captureCheckout(checkout, await approveCheckout(checkout, cardName));
   }
 
   async function deliverWebhooks({ customId }: Checkout, eventType?: string) {
@@ -116,7 +116,7 @@ export function createPurchaseSteps(backend: TestBackend) {
 
   /** Pays, delivers the webhooks and makes the first provisioning attempt. */
   async function complete<Opened extends Checkout>(checkout: Opened) {
-    await pay(checkout);
+    await payCheckout(checkout);
     await deliverWebhooks(checkout);
     await runTrigger(checkout);
     return checkout;
@@ -150,9 +150,9 @@ export function createPurchaseSteps(backend: TestBackend) {
     openOrder,
     openTopUp,
     addHolder,
-    approve,
-    capture,
-    pay,
+    approveCheckout,
+    captureCheckout,
+    payCheckout,
     deliverWebhooks,
     runTrigger,
     complete,

@@ -20,7 +20,11 @@ export async function payWithCard(
   await page.locator('#card-submit').click();
 }
 
-/** Answers a stand-in's dialog: "3-D Secure", "PayPal", "Apple Pay" or "Google Pay". */
-export async function answerDialog(page: Page, title: string, answer: 'Approve' | 'Cancel') {
-  await page.getByRole('dialog', { name: title }).getByRole('button', { name: answer }).click();
+/** Clicks a button of a stand-in's dialog: "3-D Secure", "PayPal", "Apple Pay" or "Google Pay". */
+export async function clickDialogButton(
+  page: Page,
+  title: string,
+  buttonName: 'Approve' | 'Cancel',
+) {
+  await page.getByRole('dialog', { name: title }).getByRole('button', { name: buttonName }).click();
 }

@@ -80,14 +80,16 @@ describe('revokeAccessTokens', () => {
 
   it('ends access on a phone that still has the claim, and keeps its other eSIM', async () => {
     const revoked = await buyAndLinkTestEsim(backend);
-    const kept = await buyAndLinkTestEsim(backend, { uid: revoked.uid });
+    const otherOrder = await buyAndLinkTestEsim(backend, { uid: revoked.uid });
     await revokeAccessTokens(dependencies, { esimId: revoked.esimId });
 
-    await expect(requireHolder(dependencies, kept.buyer, revoked.esimId)).rejects.toMatchObject({
+    await expect(
+      requireHolder(dependencies, otherOrder.buyer, revoked.esimId),
+    ).rejects.toMatchObject({
       code: 'permissionDenied',
     });
     await expect(
-      requireHolder(dependencies, kept.buyer, kept.esimId, 'buyer'),
+      requireHolder(dependencies, otherOrder.buyer, otherOrder.esimId, 'buyer'),
     ).resolves.toBeUndefined();
   });
 

@@ -13,13 +13,13 @@ const { removeGrant } = createAccessFunctions(backend.context);
 
 it("ends the caller's access to that eSIM only", async () => {
   const { esimId, uid, buyer } = await buyAndLinkTestEsim(backend);
-  const keptOrder = await buyAndLinkTestEsim(backend, { uid });
+  const otherOrder = await buyAndLinkTestEsim(backend, { uid });
 
   await callFunction(removeGrant, { esimId }, buyer);
 
   expect((await dependencies.db.grants.doc(uid).get()).data()).toEqual({
-    esimIds: [keptOrder.esimId],
-    buyerEsimIds: [keptOrder.esimId],
+    esimIds: [otherOrder.esimId],
+    buyerEsimIds: [otherOrder.esimId],
   });
 });
 

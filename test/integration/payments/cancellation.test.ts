@@ -144,7 +144,7 @@ describe('a cancellation that races a top-up', () => {
     const topUp = await steps.openTopUp(order, { addGb: 5 });
 
     await cancelOrder(order);
-    await steps.pay(topUp);
+    await steps.payCheckout(topUp);
 
     expect(getOutcome(topUp)).toEqual(NOT_CHARGED);
   });
@@ -152,7 +152,7 @@ describe('a cancellation that races a top-up', () => {
   it('refunds it if it is already captured', async () => {
     const order = await steps.buyEsim();
     const topUp = await steps.openTopUp(order, { addGb: 5 });
-    await steps.pay(topUp);
+    await steps.payCheckout(topUp);
 
     await cancelOrder(order);
     await steps.deliverWebhooks(topUp);

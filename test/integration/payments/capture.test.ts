@@ -16,7 +16,7 @@ describe('a declined capture', () => {
   ] as const)('charges and delivers nothing after %s', async (_title, cardName, reason) => {
     const order = await steps.openOrder();
 
-    await steps.pay(order, cardName);
+    await steps.payCheckout(order, cardName);
     await steps.deliverWebhooks(order);
     await steps.runJobForMinutes(1);
 
@@ -33,7 +33,7 @@ describe('a capture without approval', () => {
       paymentMethod: 'card',
     });
 
-    expect((await steps.capture(order)).state).toBe('created');
+    expect((await steps.captureCheckout(order)).state).toBe('created');
     expect(getOutcome(await steps.complete(order))).toEqual(DELIVERED);
   });
 
@@ -44,7 +44,8 @@ describe('a capture without approval', () => {
       paymentMethod: 'card',
     });
 
-    for (let attemptIndex = 0; attemptIndex < 11; attemptIndex++) await steps.capture(order);
+    for (let attemptIndex = 0; attemptIndex < 11; attemptIndex++)
+      await steps.captureCheckout(order);
 
     expect((await steps.readPayment(order)).history).toHaveLength(20);
   });
@@ -59,14 +60,14 @@ describe('a capture that times out', () => {
       customId: order.customId,
     });
 
-    expect((await steps.pay(order)).state).toBe('captured');
+    expect((await steps.payCheckout(order)).state).toBe('captured');
   });
 
   it('is delivered by the job if it succeeded and PayPal then stays unreachable for an hour', async () => {
     const order = await steps.openOrder();
     const { customId } = order;
     payPal.addFault({ method: 'captureOrder', mode: 'timeout', customId, count: 1 });
-    await steps.pay(order);
+    await steps.payCheckout(order);
     await dependencies.payPal.captureOrder(await getPayPalOrderId(order), 'delayed-request');
     payPal.addFault({ method: 'getOrder', mode: 'timeout', customId });
 
@@ -88,7 +89,7 @@ describe('a capture that times out', () => {
       customId: order.customId,
       count: 1,
     });
-    await steps.pay(order);
+    await steps.payCheckout(order);
 
     await steps.runJobForMinutes(3);
 
@@ -118,7 +119,7 @@ describe('a capture that times out', () => {
 describe('a pending capture', () => {
   it('delivers nothing until it completes', async () => {
     const order = await steps.openOrder();
-    await steps.pay(order, 'pending');
+    await steps.payCheckout(order, 'pending');
     await steps.deliverWebhooks(order);
     await steps.runJobAfter(30 * MINUTE_MS);
     expect(getOutcome(order)).toEqual(NOT_CHARGED);
@@ -132,7 +133,7 @@ describe('a pending capture', () => {
 
   it('is declined by a DENIED event', async () => {
     const order = await steps.openOrder();
-    await steps.pay(order, 'pending');
+    await steps.payCheckout(order, 'pending');
 
     payPal.settleCapture(getCapture(order).id, 'DECLINED');
     await steps.deliverWebhooks(order);
@@ -143,7 +144,7 @@ describe('a pending capture', () => {
 
   it('is delivered by the job if it completes without a webhook', async () => {
     const order = await steps.openOrder();
-    await steps.pay(order, 'pending');
+    await steps.payCheckout(order, 'pending');
 
     payPal.settleCapture(getCapture(order).id, 'COMPLETED');
     await steps.runJobForMinutes(3);
@@ -153,7 +154,7 @@ describe('a pending capture', () => {
 
   it('is listed for the operator after a day', async () => {
     const order = await steps.openOrder();
-    await steps.pay(order, 'pending');
+    await steps.payCheckout(order, 'pending');
 
     await steps.runJobAfter(DAY_MS);
 
@@ -164,7 +165,7 @@ describe('a pending capture', () => {
 async function openTimedOutOrder() {
   const order = await steps.openOrder();
   payPal.addFault({ method: 'captureOrder', mode: 'timeout', customId: order.customId });
-  await steps.pay(order);
+  await steps.payCheckout(order);
   await steps.runJobForMinutes(4);
   payPal.clearFaults();
   return order;

@@ -57,9 +57,9 @@ describe('an order', () => {
 
   it("refuses to capture another order's PayPal order", async () => {
     const [order, otherOrder] = [await steps.openOrder(), await steps.openOrder()];
-    const otherPayPalOrderId = await steps.approve(otherOrder);
+    const otherPayPalOrderId = await steps.approveCheckout(otherOrder);
 
-    await expect(steps.capture(order, otherPayPalOrderId)).rejects.toMatchObject({
+    await expect(steps.captureCheckout(order, otherPayPalOrderId)).rejects.toMatchObject({
       code: 'notFound',
     });
   });
@@ -81,9 +81,12 @@ describe('a double tap on Pay', () => {
 
   it('charges once on the page', async () => {
     const order = await steps.openOrder();
-    const payPalOrderId = await steps.approve(order);
+    const payPalOrderId = await steps.approveCheckout(order);
 
-    await Promise.all([steps.capture(order, payPalOrderId), steps.capture(order, payPalOrderId)]);
+    await Promise.all([
+      steps.captureCheckout(order, payPalOrderId),
+      steps.captureCheckout(order, payPalOrderId),
+    ]);
     await steps.deliverWebhooks(order);
     await steps.runTrigger(order);
 
@@ -94,10 +97,13 @@ describe('a double tap on Pay', () => {
 describe('two pages open for one order', () => {
   it('charges once when each page has its own approved PayPal order', async () => {
     const order = await steps.openOrder();
-    const cardOrderId = await steps.approve(order);
-    const walletOrderId = await steps.approve(order, 'success', 'paypal');
+    const cardOrderId = await steps.approveCheckout(order);
+    const walletOrderId = await steps.approveCheckout(order, 'success', 'paypal');
 
-    await Promise.all([steps.capture(order, cardOrderId), steps.capture(order, walletOrderId)]);
+    await Promise.all([
+      steps.captureCheckout(order, cardOrderId),
+      steps.captureCheckout(order, walletOrderId),
+    ]);
     await steps.deliverWebhooks(order);
     await steps.runTrigger(order);
 
@@ -106,7 +112,7 @@ describe('two pages open for one order', () => {
 
   it('gives the second page no PayPal order once the first has paid', async () => {
     const order = await steps.openOrder();
-    await steps.pay(order);
+    await steps.payCheckout(order);
 
     const result = await createPayPalOrder(dependencies, {
       checkoutKey: order.checkoutKey,
@@ -120,7 +126,7 @@ describe('two pages open for one order', () => {
 describe('a browser that closes after the approval', () => {
   it('is captured by the approval event', async () => {
     const order = await steps.openOrder();
-    await steps.approve(order);
+    await steps.approveCheckout(order);
 
     await steps.deliverWebhooks(order, 'CHECKOUT.ORDER.APPROVED');
     await steps.deliverWebhooks(order, 'PAYMENT.CAPTURE.COMPLETED');
@@ -131,7 +137,7 @@ describe('a browser that closes after the approval', () => {
 
   it('charges only the second order when the traveller pays again before a late approval event', async () => {
     const firstOrder = await steps.openOrder();
-    await steps.approve(firstOrder);
+    await steps.approveCheckout(firstOrder);
     expect(await voidPayment(dependencies, firstOrder.caller, firstOrder)).toEqual({
       isVoided: true,
     });
@@ -145,7 +151,7 @@ describe('a browser that closes after the approval', () => {
 
   it('cannot void a payment whose capture has started', async () => {
     const order = await steps.openOrder();
-    await steps.approve(order);
+    await steps.approveCheckout(order);
     await steps.deliverWebhooks(order);
 
     expect(await voidPayment(dependencies, order.caller, order)).toEqual({ isVoided: false });
@@ -174,14 +180,14 @@ describe('a repeated createOrder', () => {
 
   it('is refused once the capture has started', async () => {
     const order = await steps.openOrder();
-    await steps.pay(order);
+    await steps.payCheckout(order);
 
     await expect(repeatOrder(order)).rejects.toMatchObject({ code: 'paymentAlreadyStarted' });
   });
 
   it('asks for a new quote after a decline', async () => {
     const order = await steps.openOrder();
-    await steps.pay(order, 'declined');
+    await steps.payCheckout(order, 'declined');
 
     await expect(repeatOrder(order)).rejects.toMatchObject({ code: 'quoteExpired' });
   });
@@ -190,10 +196,10 @@ describe('a repeated createOrder', () => {
 describe('a quote', () => {
   it('is not captured when it expires on the page', async () => {
     const order = await steps.openOrder();
-    const payPalOrderId = await steps.approve(order);
+    const payPalOrderId = await steps.approveCheckout(order);
     backend.clock.advance(15 * MINUTE_MS);
 
-    expect(await steps.capture(order, payPalOrderId)).toMatchObject({
+    expect(await steps.captureCheckout(order, payPalOrderId)).toMatchObject({
       state: 'voided',
       reason: 'quoteExpired',
     });

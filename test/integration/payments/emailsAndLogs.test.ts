@@ -18,7 +18,7 @@ async function runEmailJobWithoutSmtp() {
 
 describe('the e-mails of a purchase', () => {
   it('go only to the address that was corrected after a decline', async () => {
-    await steps.pay(await steps.openOrder({ email: 'ana@exmaple.com' }), 'declined');
+    await steps.payCheckout(await steps.openOrder({ email: 'ana@exmaple.com' }), 'declined');
 
     await steps.buyEsim({ email: 'ana@example.com' });
     await runEmailJob(dependencies);

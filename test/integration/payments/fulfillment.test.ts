@@ -13,7 +13,7 @@ const { backend, dependencies, provider, steps, getOutcome, findCarrierEsim, fin
 
 async function openPaidOrder() {
   const order = await steps.openOrder();
-  await steps.pay(order);
+  await steps.payCheckout(order);
   await steps.deliverWebhooks(order);
   return order;
 }
@@ -26,7 +26,7 @@ describe('the trigger', () => {
   async function payAndCaptureChange() {
     const order = await steps.openOrder();
     const reference = dependencies.db.firestore.doc(`orders/${order.id}`);
-    await steps.pay(order);
+    await steps.payCheckout(order);
     const before = await reference.get();
     await steps.deliverWebhooks(order);
     return { order, change: { before, after: await reference.get() } };

@@ -159,7 +159,7 @@ describe('a refund or reversal made at PayPal', () => {
 
   it("prevents delivery when its event overtakes the capture's", async () => {
     const order = await steps.openOrder();
-    await steps.pay(order);
+    await steps.payCheckout(order);
     payPal.refundAtPayPal(getCapture(order).id);
 
     await steps.deliverWebhooks(order, 'PAYMENT.CAPTURE.REFUNDED');

@@ -32,7 +32,7 @@ describe('the payment simulation', () => {
 describe("the simulation's audit", () => {
   it('reports a capture that is neither delivered nor refunded', async () => {
     const order = await steps.openOrder();
-    await steps.pay(order);
+    await steps.payCheckout(order);
 
     expect(await auditOrder(order)).toContain(
       `${order.customId}: neither delivered nor refunded in full`,

@@ -69,7 +69,7 @@ describe('a top-up', () => {
     provider.attach(order.esimId);
     clock.advance(9 * DAY_MS - MINUTE_MS);
     const topUp = await steps.openTopUp(order, { addGb: 1 });
-    await steps.pay(topUp);
+    await steps.payCheckout(topUp);
     await steps.deliverWebhooks(topUp);
     clock.advance(MINUTE_MS);
     await syncUsage(backend.dependencies, order.esimId);
@@ -109,14 +109,14 @@ describe('a top-up', () => {
     const topUp = await steps.openTopUp(order, { addGb: 1 });
     clock.advance(MINUTE_MS);
 
-    expect(await steps.pay(topUp)).toMatchObject({ state: 'voided', reason: 'quoteStale' });
+    expect(await steps.payCheckout(topUp)).toMatchObject({ state: 'voided', reason: 'quoteStale' });
     expect(getOutcome(topUp)).toEqual(NOT_CHARGED);
   });
 
   it('unlocks the eSIM when it is declined', async () => {
     const order = await steps.buyEsim();
 
-    await steps.pay(await steps.openTopUp(order, { addGb: 1 }), 'declined');
+    await steps.payCheckout(await steps.openTopUp(order, { addGb: 1 }), 'declined');
 
     expect((await steps.readEsim(order))?.pendingTopUpId).toBeNull();
   });
@@ -130,9 +130,9 @@ describe('two phones that top up at once', () => {
       await steps.openTopUp(order, { addGb: 5 }),
       await steps.openTopUp(otherPhone, { addGb: 5 }),
     ];
-    for (const topUp of topUps) await steps.approve(topUp);
+    for (const topUp of topUps) await steps.approveCheckout(topUp);
 
-    const payments = await Promise.all(topUps.map((topUp) => steps.capture(topUp)));
+    const payments = await Promise.all(topUps.map((topUp) => steps.captureCheckout(topUp)));
     for (const topUp of topUps) {
       await steps.deliverWebhooks(topUp);
       await steps.runTrigger(topUp);
@@ -170,7 +170,10 @@ describe('two phones that top up at once', () => {
     const staleTopUp = await steps.openTopUp(order, { addGb: 1 });
     await steps.complete(await steps.openTopUp(await steps.addHolder(order), { addGb: 1 }));
 
-    expect(await steps.pay(staleTopUp)).toMatchObject({ state: 'voided', reason: 'quoteStale' });
+    expect(await steps.payCheckout(staleTopUp)).toMatchObject({
+      state: 'voided',
+      reason: 'quoteStale',
+    });
   });
 });
 

@@ -22,7 +22,7 @@ function takeCompletedWebhook({ customId }: Checkout) {
 
 async function captureOrder() {
   const order = await steps.openOrder();
-  await steps.pay(order);
+  await steps.payCheckout(order);
   return { order, webhook: takeCompletedWebhook(order) };
 }
 
@@ -65,7 +65,7 @@ describe('the PAYMENT.CAPTURE.COMPLETED webhook', () => {
       },
     });
 
-    expect((await slowSteps.pay(order)).state).toBe('paid');
+    expect((await slowSteps.payCheckout(order)).state).toBe('paid');
   });
 
   it("is read from PayPal's event list when it is a minute late", async () => {
@@ -147,7 +147,7 @@ describe('the PAYMENT.CAPTURE.COMPLETED webhook', () => {
 
   it('refunds and reports a capture that the server did not start', async () => {
     const order = await steps.openOrder();
-    await dependencies.payPal.captureOrder(await steps.approve(order), 'another-client');
+    await dependencies.payPal.captureOrder(await steps.approveCheckout(order), 'another-client');
 
     await postWebhook(takeCompletedWebhook(order));
 
