@@ -83,6 +83,14 @@ describe('a refund that does not complete at once', () => {
     expect(getCapture(order).refunds).toHaveLength(1);
   });
 
+  it('gets its id from its event after a timeout', async () => {
+    const order = await refundWithFault('timeoutAfterApply');
+
+    await steps.deliverWebhooks(order);
+
+    expect((await steps.readPayment(order)).refundId).toBe(getLastRefundId(order));
+  });
+
   it('is listed for the operator after a failure, until a retry succeeds', async () => {
     const order = await refundWithFault('refundFailed');
     expect(await findReviewReasons(order)).toEqual(['refundFailed']);
@@ -156,6 +164,25 @@ describe('a refund or reversal made at PayPal', () => {
       expect(getOutcome(order)).toEqual(REFUNDED);
     },
   );
+
+  it('stores the id of the refund for the bookkeeping export', async () => {
+    const order = await steps.buyEsim();
+
+    payPal.refundAtPayPal(getCapture(order).id);
+    await steps.deliverWebhooks(order);
+
+    expect((await steps.readPayment(order)).refundId).toBe(getLastRefundId(order));
+  });
+
+  it("stores the id of the refund when its event arrives after the operator's refund", async () => {
+    const order = await steps.buyEsim();
+    payPal.refundAtPayPal(getCapture(order).id);
+    await refundAsOperator(order);
+
+    await steps.deliverWebhooks(order);
+
+    expect((await steps.readPayment(order)).refundId).toBe(getLastRefundId(order));
+  });
 
   it("prevents delivery when its event overtakes the capture's", async () => {
     const order = await steps.openOrder();

@@ -1,3 +1,6 @@
+import type { PurchaseKey } from '@farhop/core';
+
+import type { StoredPurchase } from '../../db/purchaseCollections';
 import type { Dependencies } from '../../dependencies';
 import type { PayPalEvent } from '../../integrations/paypal/payPalClient';
 import { parseCustomId } from './customId';
@@ -6,7 +9,7 @@ import { isExpectedCapture } from './recordCapture';
 import { addIncident } from './reviewReasons';
 import { settleRefund } from './settleRefund';
 import { prepareRefund } from './startRefund';
-import { updatePayment, updatePaymentInStates } from './updatePayment';
+import { updatePayment } from './updatePayment';
 
 type RefundEvent = Extract<PayPalEvent, { refund: unknown }>;
 
@@ -35,9 +38,19 @@ export async function handleRefundEvent(
   });
 
   if (isFullRefund && refund.status === 'COMPLETED' && payment.captureId === captureId) {
-    const purchase = await updatePaymentInStates(dependencies, key, ['refunding'], {
-      state: 'refunded',
-    });
-    await settleRefund(dependencies, purchase);
+    await settleRefund(dependencies, await recordCompletedRefund(dependencies, key, refund.id));
   }
+}
+
+/** The event is the only source of `refundId` if our request got no answer or made no refund. */
+function recordCompletedRefund(
+  dependencies: Dependencies,
+  key: PurchaseKey,
+  refundId: string,
+): Promise<StoredPurchase> {
+  return updatePayment(dependencies, key, ({ payment }) => {
+    const isOutstanding =
+      payment.state === 'refunding' || (payment.state === 'refunded' && payment.refundId === null);
+    return isOutstanding ? { state: 'refunded', refundId: payment.refundId ?? refundId } : null;
+  });
 }
