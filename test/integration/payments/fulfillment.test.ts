@@ -1,11 +1,13 @@
+import { createHttpEsimProvider } from '@farhop/backend/src/integrations/carrier/createHttpEsimProvider';
 import { fulfillPayment } from '@farhop/backend/src/services/payments/fulfillPayment';
 import { handlePurchaseChange } from '@farhop/backend/src/services/payments/handlePurchaseChange';
 import { runPaymentJob } from '@farhop/backend/src/services/payments/runPaymentJob';
 import { requirePurchase } from '@farhop/backend/src/services/purchases/findPurchase';
-import { IntegrationError } from '@farhop/backend/src/integrations/integrationError';
 import { HOUR_MS, MINUTE_MS } from '@farhop/core';
 import { describe, expect, it } from 'vitest';
 
+import type { Checkout } from '../../support/purchaseSteps';
+import { startTestServer } from '../adapters/startTestServer';
 import { DELIVERED, REFUNDED, usePaymentTest } from './usePaymentTest';
 
 const { backend, dependencies, provider, steps, getOutcome, findCarrierEsim, findReviewReasons } =
@@ -20,6 +22,15 @@ async function openPaidOrder() {
 
 function replaceCreate(create: typeof dependencies.esimProvider.create) {
   return { ...dependencies, esimProvider: { ...dependencies.esimProvider, create } };
+}
+
+async function fulfillWithRetryAfter(order: Checkout, retryAfter: string) {
+  const baseUrl = await startTestServer(() => ({
+    status: 429,
+    headers: { 'retry-after': retryAfter },
+  }));
+  const { create } = createHttpEsimProvider({ baseUrl, apiKey: 'key' });
+  await fulfillPayment(replaceCreate(create), await requirePurchase(dependencies, order));
 }
 
 describe('the trigger', () => {
@@ -114,21 +125,22 @@ describe('a failing carrier', () => {
 
   it('is not called again before its Retry-After time', async () => {
     const order = await openPaidOrder();
-    const error = new IntegrationError('Busy', {
-      code: 'busy',
-      isRetryable: true,
-      retryAfterMs: 3 * MINUTE_MS,
-    });
-    await fulfillPayment(
-      replaceCreate(() => Promise.reject(error)),
-      await requirePurchase(dependencies, order),
-    );
+    await fulfillWithRetryAfter(order, '180');
 
     await steps.runJobForMinutes(2);
     expect(findCarrierEsim(order)).toBeUndefined();
     await steps.runJobForMinutes(1);
 
     expect(getOutcome(order)).toEqual(DELIVERED);
+  });
+
+  it('leads to a refund when its Retry-After time is not a valid timestamp', async () => {
+    const order = await openPaidOrder();
+    await fulfillWithRetryAfter(order, String(Number.MAX_SAFE_INTEGER));
+
+    await steps.runJobAfter(10 * MINUTE_MS);
+
+    expect(getOutcome(order)).toEqual(REFUNDED);
   });
 
   it('does not delay the refund when the cancellation fails too', async () => {

@@ -1,10 +1,13 @@
-import type { PurchaseKey } from '@farhop/core';
+import { DAY_MS, type PurchaseKey } from '@farhop/core';
 
 import type { StoredPurchase } from '../../db/purchaseCollections';
 import type { Dependencies } from '../../dependencies';
 import { describeError } from '../../describeError';
 import { IntegrationError } from '../../integrations/integrationError';
 import { updatePayment } from './updatePayment';
+
+/** Keeps `retryAt` a valid timestamp. An invalid one would make the whole purchase unreadable. */
+const MAX_RETRY_AFTER_MS = DAY_MS;
 
 /** Stores a failed call to an outside service, which the job retries. Rethrows any other error. */
 export function recordFailure(
@@ -17,7 +20,9 @@ export function recordFailure(
   dependencies.logger.warn('Payment step failed', { kind, id, ...describeError(error) });
 
   const now = dependencies.getNow();
-  const retryAt = error.retryAfterMs === null ? null : now + Math.round(error.retryAfterMs);
+  const { retryAfterMs } = error;
+  const retryAt =
+    retryAfterMs === null ? null : now + Math.round(Math.min(retryAfterMs, MAX_RETRY_AFTER_MS));
   return updatePayment(dependencies, key, () => ({
     lastError: { code: error.code, at: now, retryAt },
   }));
