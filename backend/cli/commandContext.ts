@@ -1,9 +1,9 @@
+import type { Actor } from '../src/db/auditRecord';
 import type {
   OperatorFunctionName,
   OperatorRequest,
   OperatorResponse,
 } from '../src/functions/operatorApi';
-import type { Actor } from '../src/services/support/auditRecord';
 import type { RoleDependencies } from '../src/services/support/roles';
 
 /** Sends a request to a callable function as a signed-in operator. */

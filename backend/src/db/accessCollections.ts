@@ -2,7 +2,7 @@ import { AccessLevelSchema, EmailSchema, IdSchema, TimestampSchema } from '@farh
 import { type Firestore, Timestamp } from 'firebase-admin/firestore';
 import * as v from 'valibot';
 
-import { getTypedCollection } from './typedCollection';
+import { getTypedCollection, type TypedCollection } from './typedCollection';
 
 /** `orderContacts/{orderId}`: separate from the order, because companions can read the order. */
 const OrderContactSchema = v.object({
@@ -43,7 +43,14 @@ const LinkRequestsSchema = v.object({
   deleteAt: v.instance(Timestamp),
 });
 
-export function getAccessCollections(firestore: Firestore) {
+export type AccessCollections = {
+  orderContacts: TypedCollection<OrderContact>;
+  accessTokens: TypedCollection<AccessTokenRecord>;
+  grants: TypedCollection<Grant>;
+  linkRequests: TypedCollection<v.InferOutput<typeof LinkRequestsSchema>>;
+};
+
+export function getAccessCollections(firestore: Firestore): AccessCollections {
   return {
     orderContacts: getTypedCollection(firestore, 'orderContacts', OrderContactSchema),
     accessTokens: getTypedCollection(firestore, 'accessTokens', AccessTokenRecordSchema),

@@ -1,12 +1,18 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { getAccessCollections } from './accessCollections';
-import { getEmailCollections } from './emailCollections';
-import { getEsimCollections } from './esimCollections';
-import { getOperatorCollections } from './operatorCollections';
-import { getPurchaseCollections } from './purchaseCollections';
+import { type AccessCollections, getAccessCollections } from './accessCollections';
+import { type EmailCollections, getEmailCollections } from './emailCollections';
+import { type EsimCollections, getEsimCollections } from './esimCollections';
+import { type OperatorCollections, getOperatorCollections } from './operatorCollections';
+import { type PurchaseCollections, getPurchaseCollections } from './purchaseCollections';
 
-export function createDatabase(firestore: Firestore) {
+export type Database = { firestore: Firestore } & AccessCollections &
+  EmailCollections &
+  EsimCollections &
+  OperatorCollections &
+  PurchaseCollections;
+
+export function createDatabase(firestore: Firestore): Database {
   return {
     firestore,
     ...getAccessCollections(firestore),
@@ -16,5 +22,3 @@ export function createDatabase(firestore: Firestore) {
     ...getPurchaseCollections(firestore),
   };
 }
-
-export type Database = ReturnType<typeof createDatabase>;

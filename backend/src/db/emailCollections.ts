@@ -2,7 +2,7 @@ import { IdSchema, NonNegativeIntegerSchema, TimestampSchema } from '@farhop/cor
 import { type Firestore, Timestamp } from 'firebase-admin/firestore';
 import * as v from 'valibot';
 
-import { getTypedCollection } from './typedCollection';
+import { getTypedCollection, type TypedCollection } from './typedCollection';
 
 const requestEntries = { id: v.string(), orderId: IdSchema };
 
@@ -31,6 +31,10 @@ const OutboxEmailSchema = v.object({
 });
 export type OutboxEmail = v.InferOutput<typeof OutboxEmailSchema>;
 
-export function getEmailCollections(firestore: Firestore) {
+export type EmailCollections = {
+  emails: TypedCollection<OutboxEmail>;
+};
+
+export function getEmailCollections(firestore: Firestore): EmailCollections {
   return { emails: getTypedCollection(firestore, 'emails', OutboxEmailSchema) };
 }

@@ -1,15 +1,18 @@
 import {
+  type Device,
   DeviceSchema,
+  type Esim,
   EsimSchema,
   LocaleSchema,
   NonNegativeIntegerSchema,
+  type NotificationEvent,
   NotificationEventSchema,
   TimestampSchema,
 } from '@farhop/core';
 import type { Firestore } from 'firebase-admin/firestore';
 import * as v from 'valibot';
 
-import { getTypedCollection } from './typedCollection';
+import { getTypedCollection, type TypedCollection } from './typedCollection';
 
 /** `usageSyncs/{esimId}`: separate from the eSIM, so that rescheduling sends nothing to phones. */
 const UsageSyncSchema = v.object({ nextSyncAt: TimestampSchema });
@@ -33,7 +36,16 @@ const StoredDeviceSchema = v.object({
   locale: v.fallback(LocaleSchema, { language: 'en', countryCode: 'GB' }),
 });
 
-export function getEsimCollections(firestore: Firestore) {
+export type EsimCollections = {
+  esims: TypedCollection<Esim>;
+  usageSyncs: TypedCollection<v.InferOutput<typeof UsageSyncSchema>>;
+  pendingReplacements: TypedCollection<v.InferOutput<typeof PendingReplacementSchema>>;
+  notificationEvents: TypedCollection<NotificationEvent>;
+  pendingAlerts: TypedCollection<v.InferOutput<typeof PendingAlertSchema>>;
+  devices: TypedCollection<Device>;
+};
+
+export function getEsimCollections(firestore: Firestore): EsimCollections {
   return {
     esims: getTypedCollection(firestore, 'esims', EsimSchema),
     usageSyncs: getTypedCollection(firestore, 'usageSyncs', UsageSyncSchema),

@@ -1,11 +1,17 @@
-import { CatalogSchema } from '@farhop/core';
-import type { Firestore } from 'firebase-admin/firestore';
+import { type Catalog, CatalogSchema } from '@farhop/core';
+import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 
-import { CatalogVersionSchema } from '../services/catalog/catalogVersion';
-import { AuditRecordSchema } from '../services/support/auditRecord';
-import { getTypedCollection } from './typedCollection';
+import { type AuditRecord, AuditRecordSchema } from './auditRecord';
+import { type CatalogVersion, CatalogVersionSchema } from './catalogVersion';
+import { getTypedCollection, type TypedCollection } from './typedCollection';
 
-export function getOperatorCollections(firestore: Firestore) {
+export type OperatorCollections = {
+  catalog: DocumentReference<Catalog, Catalog>;
+  catalogVersions: TypedCollection<CatalogVersion>;
+  auditRecords: TypedCollection<AuditRecord>;
+};
+
+export function getOperatorCollections(firestore: Firestore): OperatorCollections {
   return {
     catalog: getTypedCollection(firestore, 'catalog', CatalogSchema).doc('current'),
     catalogVersions: getTypedCollection(firestore, 'catalogVersions', CatalogVersionSchema),

@@ -10,7 +10,7 @@ import { type Firestore, Timestamp } from 'firebase-admin/firestore';
 import * as v from 'valibot';
 
 import { PaymentProgressSchema } from './paymentSchema';
-import { getTypedCollection } from './typedCollection';
+import { getTypedCollection, type TypedCollection } from './typedCollection';
 
 const StoredOrderSchema = v.object({
   ...OrderSchema.entries,
@@ -40,11 +40,19 @@ const CheckoutKeySchema = v.object({
   deleteAt: v.instance(Timestamp),
 });
 
-export function getPurchaseCollections(firestore: Firestore) {
+export type PurchaseCollections = {
+  orders: TypedCollection<StoredOrder>;
+  topUps: TypedCollection<StoredTopUp>;
+  /** The same two collections, for code that handles either kind. */
+  purchases: Record<StoredPurchase['kind'], TypedCollection<StoredPurchase>>;
+  quotes: TypedCollection<v.InferOutput<typeof StoredQuoteSchema>>;
+  checkoutKeys: TypedCollection<v.InferOutput<typeof CheckoutKeySchema>>;
+};
+
+export function getPurchaseCollections(firestore: Firestore): PurchaseCollections {
   return {
     orders: getTypedCollection(firestore, 'orders', StoredOrderSchema),
     topUps: getTypedCollection(firestore, 'topUps', StoredTopUpSchema),
-    /** The same two collections, for code that handles either kind. */
     purchases: {
       order: getTypedCollection(firestore, 'orders', StoredPurchaseSchema),
       topUp: getTypedCollection(firestore, 'topUps', StoredPurchaseSchema),

@@ -7,9 +7,9 @@ import {
 } from '@farhop/core';
 import * as v from 'valibot';
 
-import { CatalogSummarySchema } from '../services/catalog/catalogVersion';
+import { AuditRecordSchema } from '../db/auditRecord';
+import { CatalogSummarySchema } from '../db/catalogVersion';
 import { PriceListSchema } from '../services/catalog/priceList';
-import { AuditRecordSchema } from '../services/support/auditRecord';
 import {
   LedgerCursorSchema,
   LedgerEntrySchema,

@@ -1,11 +1,11 @@
 import type { CallableFunction } from 'firebase-functions/https';
 import type * as v from 'valibot';
 
+import type { Actor } from '../db/auditRecord';
 import type { Dependencies } from '../dependencies';
 import { importCatalog } from '../services/catalog/importCatalog';
 import { findCatalogVersion, listCatalogVersions } from '../services/catalog/readCatalogVersions';
 import { runRetentionJob } from '../services/retention/runRetentionJob';
-import type { Actor } from '../services/support/auditRecord';
 import { eraseCustomer } from '../services/support/eraseCustomer';
 import { exportOrders } from '../services/support/exportOrders';
 import { findOrders } from '../services/support/findOrders';

@@ -1,11 +1,11 @@
 import { CodedError } from '@farhop/core';
 import type { Transaction } from 'firebase-admin/firestore';
 
+import type { Actor } from '../../db/auditRecord';
+import type { CatalogSummary } from '../../db/catalogVersion';
 import type { Dependencies } from '../../dependencies';
 import { UNCHARGED_STATES } from '../payments/paymentStates';
-import type { Actor } from '../support/auditRecord';
 import { writeAuditRecord } from '../support/writeAuditRecord';
-import type { CatalogSummary } from './catalogVersion';
 import { countNetworks, type PriceList, toCatalogCountries } from './priceList';
 
 type CatalogDependencies = Pick<Dependencies, 'db' | 'getNow'>;

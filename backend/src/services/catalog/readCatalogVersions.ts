@@ -1,8 +1,8 @@
 import type { Catalog } from '@farhop/core';
 import * as v from 'valibot';
 
+import { type CatalogSummary, CatalogSummarySchema } from '../../db/catalogVersion';
 import type { Dependencies } from '../../dependencies';
-import { type CatalogSummary, CatalogSummarySchema } from './catalogVersion';
 
 const MAX_LISTED_VERSION_COUNT = 100;
 

@@ -1,8 +1,8 @@
 import type { OrderContact } from '../../db/accessCollections';
+import type { Actor } from '../../db/auditRecord';
 import type { Writer } from '../../db/writer';
 import type { Dependencies } from '../../dependencies';
 import { calculateSha256 } from '../access/calculateSha256';
-import type { Actor } from './auditRecord';
 import { writeAuditRecord } from './writeAuditRecord';
 
 export function eraseEmail({ db }: Dependencies, writer: Writer, contact: OrderContact): void {

@@ -1,5 +1,5 @@
+import type { AuditRecord } from '../../db/auditRecord';
 import type { Dependencies } from '../../dependencies';
-import type { AuditRecord } from './auditRecord';
 
 export async function listAuditRecords(
   { db }: Dependencies,

@@ -4,6 +4,7 @@ import { CodedError, DAY_MS } from '@farhop/core';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { OrderContact } from '../../db/accessCollections';
+import type { Actor } from '../../db/auditRecord';
 import type { Dependencies } from '../../dependencies';
 import { enqueueNewLinkEmail } from '../access/enqueueNewLinkEmail';
 import {
@@ -11,7 +12,6 @@ import {
   type RevocationResult,
 } from '../access/revokeAccessTokens';
 import { enqueueEmail } from '../emails/enqueueEmail';
-import type { Actor } from './auditRecord';
 import { writeAuditRecord } from './writeAuditRecord';
 
 async function readContact(

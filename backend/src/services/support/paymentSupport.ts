@@ -1,9 +1,9 @@
 import { CodedError, type PurchaseKey } from '@farhop/core';
 
+import type { Actor } from '../../db/auditRecord';
 import type { Dependencies } from '../../dependencies';
 import { dismissIncidents, listPaymentsForReview } from '../payments/paymentReview';
 import { refundOrder } from '../payments/refundOrder';
-import type { Actor } from './auditRecord';
 import { summarizePurchase } from './summarizePurchase';
 import { hasCompletedCapture, type PurchaseSummary } from './supportSchemas';
 import { commitAuditRecord } from './writeAuditRecord';

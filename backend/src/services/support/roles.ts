@@ -1,8 +1,8 @@
 import { CodedError } from '@farhop/core';
 import { FirebaseAuthError, type UserRecord } from 'firebase-admin/auth';
 
+import type { Actor } from '../../db/auditRecord';
 import type { Dependencies } from '../../dependencies';
-import type { Actor } from './auditRecord';
 import { commitAuditRecord } from './writeAuditRecord';
 
 export type RoleDependencies = Pick<Dependencies, 'auth' | 'db' | 'getNow'>;

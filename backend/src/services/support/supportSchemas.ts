@@ -9,9 +9,9 @@ import {
 } from '@farhop/core';
 import * as v from 'valibot';
 
+import { AuditRecordSchema } from '../../db/auditRecord';
 import { PaymentProgressSchema } from '../../db/paymentSchema';
 import { CHARGED_STATES, REFUND_STATES } from '../payments/paymentStates';
-import { AuditRecordSchema } from './auditRecord';
 
 export const PurchaseSummarySchema = v.object({
   ...PurchaseKeySchema.entries,

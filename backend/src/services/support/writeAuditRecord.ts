@@ -1,6 +1,6 @@
+import type { Actor, AuditRecord } from '../../db/auditRecord';
 import type { Writer } from '../../db/writer';
 import type { Dependencies } from '../../dependencies';
-import type { Actor, AuditRecord } from './auditRecord';
 
 export type AuditInput = {
   actor: Actor;

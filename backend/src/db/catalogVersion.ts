@@ -21,3 +21,4 @@ export const CatalogVersionSchema = v.object({
   ...CatalogSchema.entries,
   ...CatalogSummarySchema.entries,
 });
+export type CatalogVersion = v.InferOutput<typeof CatalogVersionSchema>;
