@@ -62,6 +62,20 @@ describe('the built directory, installed on its own', () => {
     );
   });
 
+  it('lists each trigger and scheduled job', () => {
+    expect(Object.keys(endpoints)).toEqual(
+      expect.arrayContaining([
+        'fulfillOrder',
+        'fulfillTopUp',
+        'sendEmail',
+        'paymentJob',
+        'usageJob',
+        'emailJob',
+        'retentionJob',
+      ]),
+    );
+  });
+
   it('gives each function the region, an instance limit, a timeout and the secrets', () => {
     for (const endpoint of Object.values(endpoints)) {
       expect(endpoint).toMatchObject({

@@ -13,7 +13,7 @@ const { context, clock, logs } = await useTestBackend();
 const ANA = { uid: 'ana' };
 
 function defineEcho(options = {}) {
-  return defineCallable(context, { request: v.unknown(), ...options }, (_, input, caller) => ({
+  return defineCallable(context, { request: v.unknown(), ...options }, (_, caller, input) => ({
     input,
     caller,
   }));

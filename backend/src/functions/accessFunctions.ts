@@ -5,22 +5,24 @@ import { redeemToken } from '../services/access/redeemToken';
 import { removeGrant } from '../services/access/removeGrant';
 import { requestOrderLinks } from '../services/access/requestOrderLinks';
 import { signOutOtherPhones } from '../services/access/signOutOtherPhones';
-import { defineCallable } from './defineCallable';
+import { type ApiFunctions, defineCallable } from './defineCallable';
 import type { FunctionContext } from './functionContext';
 import type { RateLimit } from './rateLimiter';
 
 /** Each of these calls stores a token or sends an e-mail. */
 const LINK_RATE_LIMIT: RateLimit = { maxRequestCount: 30, windowMs: HOUR_MS };
 
-export function createAccessFunctions(context: FunctionContext) {
+type AccessFunctions = ApiFunctions<
+  'redeemToken' | 'removeGrant' | 'createCompanionLink' | 'signOutOtherPhones' | 'requestOrderLinks'
+>;
+
+export function createAccessFunctions(context: FunctionContext): AccessFunctions {
   return {
-    redeemToken: defineCallable(context, apiSchemas.redeemToken, (dependencies, input, caller) =>
-      redeemToken(dependencies, caller, input),
-    ),
+    redeemToken: defineCallable(context, apiSchemas.redeemToken, redeemToken),
     removeGrant: defineCallable(
       context,
       apiSchemas.removeGrant,
-      async (dependencies, input, caller) => {
+      async (dependencies, caller, input) => {
         await removeGrant(dependencies, caller, input);
         return {};
       },
@@ -28,12 +30,12 @@ export function createAccessFunctions(context: FunctionContext) {
     createCompanionLink: defineCallable(
       context,
       { ...apiSchemas.createCompanionLink, rateLimit: LINK_RATE_LIMIT },
-      (dependencies, input, caller) => createCompanionLink(dependencies, caller, input),
+      createCompanionLink,
     ),
     signOutOtherPhones: defineCallable(
       context,
       { ...apiSchemas.signOutOtherPhones, rateLimit: LINK_RATE_LIMIT },
-      async (dependencies, input, caller) => {
+      async (dependencies, caller, input) => {
         await signOutOtherPhones(dependencies, caller, input);
         return {};
       },
@@ -41,7 +43,7 @@ export function createAccessFunctions(context: FunctionContext) {
     requestOrderLinks: defineCallable(
       context,
       { ...apiSchemas.requestOrderLinks, rateLimit: LINK_RATE_LIMIT },
-      async (dependencies, input) => {
+      async (dependencies, _caller, input) => {
         await requestOrderLinks(dependencies, input);
         return {};
       },

@@ -8,20 +8,21 @@ import { buildDeployOptions, type FunctionContext, type RuntimeOptions } from '.
 
 type TriggerOptions = RuntimeOptions & { collection: string };
 
-export type DocumentChange = { id: string; before: DocumentSnapshot; after: DocumentSnapshot };
+export type WriteTrigger = ReturnType<typeof onDocumentWritten<`${string}/{id}`>>;
+export type CreateTrigger = ReturnType<typeof onDocumentCreated<`${string}/{id}`>>;
+
+type DocumentChange = { before: DocumentSnapshot; after: DocumentSnapshot };
 
 /** Runs when a document of `collection` is created, updated or deleted. */
 export function defineWriteTrigger(
   context: FunctionContext,
   options: TriggerOptions,
   handleChange: (dependencies: Dependencies, change: DocumentChange) => Promise<unknown>,
-): ReturnType<typeof onDocumentWritten<`${string}/{id}`>> {
+): WriteTrigger {
   return onDocumentWritten(
     { ...buildDeployOptions(context, options), document: `${options.collection}/{id}` },
     async ({ data }) => {
-      if (!data) return;
-      const change = { id: data.after.id, before: data.before, after: data.after };
-      await runTask(context, (dependencies) => handleChange(dependencies, change));
+      if (data) await runTask(context, (dependencies) => handleChange(dependencies, data));
     },
   );
 }
@@ -31,7 +32,7 @@ export function defineCreateTrigger(
   context: FunctionContext,
   options: TriggerOptions,
   handleDocument: (dependencies: Dependencies, snapshot: DocumentSnapshot) => Promise<unknown>,
-): ReturnType<typeof onDocumentCreated<`${string}/{id}`>> {
+): CreateTrigger {
   return onDocumentCreated(
     { ...buildDeployOptions(context, options), document: `${options.collection}/{id}` },
     async ({ data }) => {

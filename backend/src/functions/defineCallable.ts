@@ -1,4 +1,4 @@
-import { CodedError, MINUTE_MS } from '@farhop/core';
+import { type ApiFunctionName, type ApiResponse, CodedError, MINUTE_MS } from '@farhop/core';
 import {
   type CallableFunction,
   type CallableRequest,
@@ -20,6 +20,11 @@ const DEFAULT_MAX_REQUEST_BYTES = 32 * 1024;
 /** The app's most frequent call is one debounced quote per change of the plan. */
 const DEFAULT_RATE_LIMIT: RateLimit = { maxRequestCount: 600, windowMs: MINUTE_MS };
 
+/** The callable functions `Names` of `apiSchemas`. */
+export type ApiFunctions<Names extends ApiFunctionName> = {
+  [Name in Names]: CallableFunction<unknown, Promise<ApiResponse<Name>>>;
+};
+
 type CallableOptions<Input, Output> = RuntimeOptions & {
   request: v.GenericSchema<unknown, Input>;
   /** Only types the handler's return value. */
@@ -32,8 +37,8 @@ type CallableOptions<Input, Output> = RuntimeOptions & {
 
 type CallableHandler<Input, Output> = (
   dependencies: Dependencies,
-  input: Input,
   caller: Caller,
+  input: Input,
 ) => Promise<Output> | Output;
 
 /** Authenticates, limits and validates a request, and sends a `CodedError` as `details.code`. */
@@ -55,7 +60,7 @@ export function defineCallable<Input, Output>(
         throw new CodedError('rateLimited', 'The caller exceeded the rate limit of this function');
       }
       assertRequestSize(request, options.maxRequestBytes ?? DEFAULT_MAX_REQUEST_BYTES);
-      return await handleRequest(dependencies, parseInput(options.request, request.data), caller);
+      return await handleRequest(dependencies, caller, parseInput(options.request, request.data));
     } catch (error) {
       if (error instanceof CodedError) throw toHttpsError(error);
       // The SDK would log any other error unredacted.

@@ -1,9 +1,17 @@
+import type { ScheduleFunction } from 'firebase-functions/scheduler';
+
 import { runEmailJob } from '../services/emails/runEmailJob';
 import { sendOutboxEmail } from '../services/emails/sendOutboxEmail';
-import { defineCreateTrigger, defineScheduledJob } from './defineBackgroundFunction';
+import {
+  type CreateTrigger,
+  defineCreateTrigger,
+  defineScheduledJob,
+} from './defineBackgroundFunction';
 import type { FunctionContext } from './functionContext';
 
-export function createEmailFunctions(context: FunctionContext) {
+type EmailFunctions = { sendEmail: CreateTrigger; emailJob: ScheduleFunction };
+
+export function createEmailFunctions(context: FunctionContext): EmailFunctions {
   return {
     sendEmail: defineCreateTrigger(context, { collection: 'emails' }, (dependencies, { id }) =>
       sendOutboxEmail(dependencies, id),

@@ -1,6 +1,7 @@
 import { apiSchemas, MINUTE_MS } from '@farhop/core';
+import type { HttpsFunction } from 'firebase-functions/https';
+import type { ScheduleFunction } from 'firebase-functions/scheduler';
 
-import { redactPersonalData } from '../describeError';
 import {
   type CallbackOutcome,
   handleCarrierCallback,
@@ -9,14 +10,13 @@ import { refreshUsage } from '../services/esims/refreshUsage';
 import { replaceProfile } from '../services/esims/replaceProfile';
 import { runUsageJob } from '../services/esims/runUsageJob';
 import { defineScheduledJob } from './defineBackgroundFunction';
-import { defineCallable } from './defineCallable';
+import { type ApiFunctions, defineCallable } from './defineCallable';
 import { defineHttpFunction } from './defineHttpFunction';
 import type { FunctionContext } from './functionContext';
 import type { RateLimit } from './rateLimiter';
 
 /** Each of these calls reaches the carrier. */
 const CARRIER_RATE_LIMIT: RateLimit = { maxRequestCount: 60, windowMs: MINUTE_MS };
-const CRASH_RATE_LIMIT: RateLimit = { maxRequestCount: 10, windowMs: MINUTE_MS };
 
 const CALLBACK_STATUS_CODES: Record<CallbackOutcome, number> = {
   accepted: 204,
@@ -24,12 +24,17 @@ const CALLBACK_STATUS_CODES: Record<CallbackOutcome, number> = {
   carrierUnavailable: 503,
 };
 
-export function createEsimFunctions(context: FunctionContext) {
+type EsimFunctions = ApiFunctions<'refreshUsage' | 'replaceProfile'> & {
+  carrierCallback: HttpsFunction;
+  usageJob: ScheduleFunction;
+};
+
+export function createEsimFunctions(context: FunctionContext): EsimFunctions {
   return {
     refreshUsage: defineCallable(
       context,
       { ...apiSchemas.refreshUsage, rateLimit: CARRIER_RATE_LIMIT },
-      async (dependencies, input, caller) => {
+      async (dependencies, caller, input) => {
         await refreshUsage(dependencies, caller, input);
         return {};
       },
@@ -37,20 +42,8 @@ export function createEsimFunctions(context: FunctionContext) {
     replaceProfile: defineCallable(
       context,
       { ...apiSchemas.replaceProfile, rateLimit: CARRIER_RATE_LIMIT },
-      async (dependencies, input, caller) => {
+      async (dependencies, caller, input) => {
         await replaceProfile(dependencies, caller, input);
-        return {};
-      },
-    ),
-    reportCrash: defineCallable(
-      context,
-      { ...apiSchemas.reportCrash, rateLimit: CRASH_RATE_LIMIT },
-      ({ logger }, { errorType, stack, appVersion }) => {
-        logger.error('The app crashed', {
-          errorType: redactPersonalData(errorType),
-          errorStack: redactPersonalData(stack),
-          appVersion,
-        });
         return {};
       },
     ),

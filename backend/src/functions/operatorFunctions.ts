@@ -5,7 +5,6 @@ import type { Actor } from '../db/auditRecord';
 import type { Dependencies } from '../dependencies';
 import { importCatalog } from '../services/catalog/importCatalog';
 import { findCatalogVersion, listCatalogVersions } from '../services/catalog/readCatalogVersions';
-import { runRetentionJob } from '../services/retention/runRetentionJob';
 import { eraseCustomer } from '../services/support/eraseCustomer';
 import { exportOrders } from '../services/support/exportOrders';
 import { findOrders } from '../services/support/findOrders';
@@ -17,15 +16,18 @@ import {
   refundOrderAsOperator,
 } from '../services/support/paymentSupport';
 import { requireOperator } from '../services/support/roles';
-import { defineScheduledJob } from './defineBackgroundFunction';
 import { defineCallable } from './defineCallable';
 import type { FunctionContext } from './functionContext';
-import { operatorApi } from './operatorApi';
+import { operatorApi, type OperatorFunctionName, type OperatorResponse } from './operatorApi';
 
 /** The largest valid price list takes 1 MB as JSON. */
 const MAX_IMPORT_BYTES = 2_000_000;
 
-export function createOperatorFunctions(context: FunctionContext) {
+type OperatorFunctions = {
+  [Name in OperatorFunctionName]: CallableFunction<unknown, Promise<OperatorResponse<Name>>>;
+};
+
+export function createOperatorFunctions(context: FunctionContext): OperatorFunctions {
   function defineOperatorCallable<Input, Output>(
     options: {
       request: v.GenericSchema<unknown, Input>;
@@ -38,7 +40,7 @@ export function createOperatorFunctions(context: FunctionContext) {
     return defineCallable(
       context,
       { ...options, requiresOperator: true },
-      async (dependencies, input, { uid }) =>
+      async (dependencies, { uid }, input) =>
         handleRequest(dependencies, await requireOperator(dependencies, uid), input),
     );
   }
@@ -82,11 +84,6 @@ export function createOperatorFunctions(context: FunctionContext) {
     listAuditRecords: defineOperatorCallable(
       operatorApi.listAuditRecords,
       (dependencies, _actor, input) => listAuditRecords(dependencies, input),
-    ),
-    retentionJob: defineScheduledJob(
-      context,
-      { schedule: 'every 60 minutes', timeoutSeconds: 540 },
-      runRetentionJob,
     ),
   };
 }

@@ -1,4 +1,6 @@
 import { apiSchemas, MINUTE_MS } from '@farhop/core';
+import type { HttpsFunction } from 'firebase-functions/https';
+import type { ScheduleFunction } from 'firebase-functions/scheduler';
 
 import { cancelOrder } from '../services/payments/cancelOrder';
 import { handlePayPalWebhook } from '../services/payments/handlePayPalWebhook';
@@ -9,8 +11,12 @@ import { createOrder } from '../services/purchases/createOrder';
 import { createTopUp } from '../services/purchases/createTopUp';
 import { createQuote } from '../services/quotes/createQuote';
 import { createTopUpQuote } from '../services/quotes/createTopUpQuote';
-import { defineScheduledJob, defineWriteTrigger } from './defineBackgroundFunction';
-import { defineCallable } from './defineCallable';
+import {
+  defineScheduledJob,
+  defineWriteTrigger,
+  type WriteTrigger,
+} from './defineBackgroundFunction';
+import { type ApiFunctions, defineCallable } from './defineCallable';
 import { defineHttpFunction } from './defineHttpFunction';
 import type { FunctionContext } from './functionContext';
 import type { RateLimit } from './rateLimiter';
@@ -21,35 +27,38 @@ const PURCHASE_RATE_LIMIT: RateLimit = { maxRequestCount: 60, windowMs: MINUTE_M
 /** Covers 16 calls to a slow carrier that answers "pending", with the intervals between them. */
 const TRIGGER_TIMEOUT_SECONDS = 240;
 
-export function createPaymentFunctions(context: FunctionContext) {
+type PaymentFunctions = ApiFunctions<
+  'createQuote' | 'createOrder' | 'createTopUpQuote' | 'createTopUp' | 'voidPayment' | 'cancelOrder'
+> & {
+  payPalWebhook: HttpsFunction;
+  fulfillOrder: WriteTrigger;
+  fulfillTopUp: WriteTrigger;
+  paymentJob: ScheduleFunction;
+};
+
+export function createPaymentFunctions(context: FunctionContext): PaymentFunctions {
   return {
-    createQuote: defineCallable(context, apiSchemas.createQuote, (dependencies, input, caller) =>
-      createQuote(dependencies, caller, input),
-    ),
+    createQuote: defineCallable(context, apiSchemas.createQuote, createQuote),
     createOrder: defineCallable(
       context,
       { ...apiSchemas.createOrder, rateLimit: PURCHASE_RATE_LIMIT },
-      (dependencies, input, caller) => createOrder(dependencies, caller, input),
+      createOrder,
     ),
-    createTopUpQuote: defineCallable(
-      context,
-      apiSchemas.createTopUpQuote,
-      (dependencies, input, caller) => createTopUpQuote(dependencies, caller, input),
-    ),
+    createTopUpQuote: defineCallable(context, apiSchemas.createTopUpQuote, createTopUpQuote),
     createTopUp: defineCallable(
       context,
       { ...apiSchemas.createTopUp, rateLimit: PURCHASE_RATE_LIMIT },
-      (dependencies, input, caller) => createTopUp(dependencies, caller, input),
+      createTopUp,
     ),
     voidPayment: defineCallable(
       context,
       { ...apiSchemas.voidPayment, rateLimit: PURCHASE_RATE_LIMIT },
-      (dependencies, input, caller) => voidPayment(dependencies, caller, input),
+      voidPayment,
     ),
     cancelOrder: defineCallable(
       context,
       { ...apiSchemas.cancelOrder, rateLimit: PURCHASE_RATE_LIMIT },
-      (dependencies, input, caller) => cancelOrder(dependencies, caller, input),
+      cancelOrder,
     ),
 
     payPalWebhook: defineHttpFunction(context, {}, async (dependencies, request, response) => {

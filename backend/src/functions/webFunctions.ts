@@ -1,4 +1,5 @@
 import type { Express } from 'express';
+import type { HttpsFunction } from 'firebase-functions/https';
 
 import { defineHttpFunction } from './defineHttpFunction';
 import type { FunctionContext } from './functionContext';
@@ -6,7 +7,7 @@ import type { FunctionContext } from './functionContext';
 /** The largest body holds one access token. */
 const MAX_REQUEST_BYTES = 4 * 1024;
 
-export function createWebFunctions(context: FunctionContext) {
+export function createWebFunctions(context: FunctionContext): { web: HttpsFunction } {
   let webApp: Promise<Express> | undefined;
   return {
     web: defineHttpFunction(

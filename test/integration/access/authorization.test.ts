@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createAccessFunctions } from '@farhop/backend/src/functions/accessFunctions';
+import { createCrashFunctions } from '@farhop/backend/src/functions/crashFunctions';
 import { createEsimFunctions } from '@farhop/backend/src/functions/esimFunctions';
 import { describe, expect, it } from 'vitest';
 
@@ -12,6 +13,7 @@ import { useTestBackend } from '../../support/useTestBackend';
 const backend = await useTestBackend();
 const { carrierCallback, usageJob, ...callables } = {
   ...createAccessFunctions(backend.context),
+  ...createCrashFunctions(backend.context),
   ...createEsimFunctions(backend.context),
 };
 

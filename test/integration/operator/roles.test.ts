@@ -9,7 +9,7 @@ import { useOperatorCli } from './useOperatorCli';
 const backend = await useTestBackend();
 const { auth } = backend.dependencies;
 const { runCommand, runJsonCommand } = await useOperatorCli(backend);
-const { retentionJob: _scheduledJob, ...callables } = createOperatorFunctions(backend.context);
+const callables = createOperatorFunctions(backend.context);
 
 describe.each(Object.entries(callables))('%s', (_name, callable) => {
   it.each([

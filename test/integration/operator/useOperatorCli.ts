@@ -20,10 +20,8 @@ export async function useOperatorCli({ context, dependencies }: TestBackend) {
   const { uid } = await dependencies.auth.createUser({ email: OPERATOR_EMAIL });
   await dependencies.auth.setCustomUserClaims(uid, { operator: true });
   const functions = createOperatorFunctions(context);
-  const callAsOperator = (
-    name: Exclude<keyof typeof functions, 'retentionJob'>,
-    request: unknown,
-  ) => callFunction<unknown>(functions[name], request, { uid, isOperator: true });
+  const callAsOperator = (name: keyof typeof functions, request: unknown) =>
+    callFunction<unknown>(functions[name], request, { uid, isOperator: true });
   const connector: Connector = {
     connectAsOperator: () => Promise.resolve(callAsOperator),
     connectAsAdmin: () =>
