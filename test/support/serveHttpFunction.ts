@@ -1,8 +1,9 @@
-import { once } from 'node:events';
 import type { IncomingMessage } from 'node:http';
 
 import express, { type RequestHandler } from 'express';
 import type { HttpsFunction } from 'firebase-functions/https';
+
+import { listenOnAddress } from '../../dev/backend/listenOnAddress';
 
 function saveRawBody(request: IncomingMessage, _response: unknown, rawBody: Buffer) {
   Object.assign(request, { rawBody });
@@ -22,17 +23,6 @@ export function createFunctionApp(httpFunction: HttpsFunction) {
 }
 
 /** Serves an HTTP or callable function on a free port. */
-export async function serveHttpFunction(httpFunction: HttpsFunction) {
-  const server = createFunctionApp(httpFunction).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-
-  const address = server.address();
-  if (address === null || typeof address === 'string') throw new Error('The server has no port');
-  return {
-    url: `http://127.0.0.1:${address.port}`,
-    close: async () => {
-      server.close().closeAllConnections();
-      await once(server, 'close');
-    },
-  };
+export function serveHttpFunction(httpFunction: HttpsFunction) {
+  return listenOnAddress(createFunctionApp(httpFunction));
 }

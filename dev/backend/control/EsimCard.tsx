@@ -1,5 +1,5 @@
 /** @jsxImportSource preact */
-import { type Esim, getEsimStatus } from '@farhop/core';
+import { type Esim, getEsimStatus, hasEsimEnded } from '@farhop/core';
 import type { VNode } from 'preact';
 
 import ActionButton from './ActionButton';
@@ -15,7 +15,7 @@ type Props = { esim: Esim; now: number };
 export default function EsimCard({ esim, now }: Props): VNode {
   const { id: esimId, totalMb, usedMb } = esim;
   const status = getEsimStatus(esim, now);
-  const hasEnded = status === 'cancelled' || status === 'expired';
+  const hasEnded = hasEsimEnded(esim, now);
 
   return (
     <article class="esim">

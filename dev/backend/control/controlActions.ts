@@ -4,13 +4,7 @@ import * as v from 'valibot';
 
 import { buyEsim, createUnpaidOrder, PurchaseRequestSchema } from './buyEsim';
 import type { ControlContext } from './controlContext';
-import {
-  CARRIER_METHODS,
-  PAYPAL_METHODS,
-  SERVICE_NAMES,
-  type ServiceName,
-  setOutage,
-} from './outages';
+import { CARRIER_METHODS, SERVICE_NAMES, type ServiceName, setOutage } from './outages';
 
 const CountSchema = v.pipe(v.number(), v.integer(), v.minValue(1));
 
@@ -55,9 +49,6 @@ export function createControlActions(context: ControlContext, downServices: Set<
       v.object({ captureId: v.string(), status: v.picklist(['COMPLETED', 'DECLINED']) }),
       ({ captureId, status }) => payPal.settleCapture(captureId, status),
     ),
-    refundAtPayPal: defineAction(v.object({ captureId: v.string() }), ({ captureId }) =>
-      payPal.refundAtPayPal(captureId),
-    ),
     setOutage: defineAction(
       v.object({ service: v.picklist(SERVICE_NAMES), isDown: v.boolean() }),
       ({ service, isDown }) => {
@@ -66,7 +57,7 @@ export function createControlActions(context: ControlContext, downServices: Set<
         else downServices.delete(service);
       },
     ),
-    // These two require a scope, so that a test's fault cannot reach a test that runs beside it.
+    // `esimId` is required, so that a test's fault cannot affect a concurrent test.
     addCarrierFault: defineAction(
       v.object({
         esimId: IdSchema,
@@ -75,15 +66,6 @@ export function createControlActions(context: ControlContext, downServices: Set<
         count: v.optional(CountSchema),
       }),
       (fault) => carrier.provider.addFault(fault),
-    ),
-    addPayPalFault: defineAction(
-      v.object({
-        customId: v.string(),
-        method: v.picklist(PAYPAL_METHODS),
-        mode: v.picklist(['serverError', 'timeout', 'timeoutAfterApply', 'refundPending']),
-        count: v.optional(CountSchema),
-      }),
-      (fault) => payPal.addFault(fault),
     ),
     listEmails: defineAction(v.object({ to: v.string() }), ({ to }) =>
       smtp.getMessages().filter((message) => message.to === to),

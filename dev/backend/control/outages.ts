@@ -1,3 +1,4 @@
+import { PAYPAL_METHODS } from '../paypal/payPalFaults';
 import type { StandIns } from '../startStandIns';
 
 export const SERVICE_NAMES = ['carrier', 'payPal', 'smtp'] as const;
@@ -10,18 +11,6 @@ export const CARRIER_METHODS = [
   'cancelEsim',
   'cancelTopUp',
   'replaceProfile',
-] as const;
-
-export const PAYPAL_METHODS = [
-  'createToken',
-  'createOrder',
-  'getOrder',
-  'captureOrder',
-  'getCapture',
-  'refundCapture',
-  'getRefund',
-  'verifyWebhook',
-  'listEvents',
 ] as const;
 
 /** Makes every call to a stand-in fail, or clears all its faults. */

@@ -6,16 +6,18 @@ import type { FakeRequest, FakeResponse, JsonResponse } from '../startHttpServer
 import { FakePayPalError } from './fakePayPalError';
 import { findOwningOrder, type PayPalContext } from './payPalState';
 
-export type PayPalMethod =
-  | 'createToken'
-  | 'createOrder'
-  | 'getOrder'
-  | 'captureOrder'
-  | 'getCapture'
-  | 'refundCapture'
-  | 'getRefund'
-  | 'verifyWebhook'
-  | 'listEvents';
+export const PAYPAL_METHODS = [
+  'createToken',
+  'createOrder',
+  'getOrder',
+  'captureOrder',
+  'getCapture',
+  'refundCapture',
+  'getRefund',
+  'verifyWebhook',
+  'listEvents',
+] as const;
+export type PayPalMethod = (typeof PAYPAL_METHODS)[number];
 
 export type PayPalFault = CountedFault & {
   method: PayPalMethod;

@@ -1,18 +1,11 @@
-import { once } from 'node:events';
 import { basename } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-import type { Settings } from '@farhop/backend/src/settings';
 import { build } from 'esbuild';
 import express from 'express';
 
-export type FakePayPalSdk = {
-  url: string;
-  sdkUrls: Pick<Settings['checkout'], 'payPalSdkUrl' | 'applePaySdkUrl' | 'googlePaySdkUrl'>;
-  close: () => Promise<void>;
-};
-
-type Options = { host?: string; port?: number; payPalUrl: string };
+import { listenOnAddress } from '../listenOnAddress';
+import type { ListenOptions, RunningServer } from '../startHttpServer';
 
 const SCRIPT_NAMES = ['paypal', 'applePay', 'googlePay', 'approvalPage'];
 
@@ -34,10 +27,9 @@ async function bundleScripts(): Promise<Map<string, string>> {
 
 /** Serves the stand-ins of PayPal's, Apple's and Google's browser SDKs, and PayPal's approval page. */
 export async function startFakePayPalSdk({
-  host = '127.0.0.1',
-  port = 0,
   payPalUrl,
-}: Options): Promise<FakePayPalSdk> {
+  ...address
+}: ListenOptions & { payPalUrl: string }): Promise<RunningServer> {
   const app = express();
   for (const [fileName, script] of await bundleScripts()) {
     app.get(`/${fileName}`, (_request, response) => response.type('js').send(script));
@@ -66,23 +58,5 @@ export async function startFakePayPalSdk({
     response.status(upstream.status).json(await upstream.json());
   });
 
-  const server = app.listen(port, host);
-  await once(server, 'listening');
-  const address = server.address();
-  if (address === null || typeof address === 'string') throw new Error('server has no TCP address');
-
-  const url = `http://${host}:${address.port}`;
-  return {
-    url,
-    sdkUrls: {
-      payPalSdkUrl: `${url}/paypal.js`,
-      applePaySdkUrl: `${url}/applePay.js`,
-      googlePaySdkUrl: `${url}/googlePay.js`,
-    },
-    close: async () => {
-      server.close();
-      server.closeAllConnections();
-      await once(server, 'close');
-    },
-  };
+  return listenOnAddress(app, address);
 }
