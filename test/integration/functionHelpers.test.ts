@@ -19,7 +19,7 @@ function defineEcho(options = {}) {
   }));
 }
 
-function throwPersonalError(): never {
+function throwErrorWithEmail(): never {
   throw new Error('No mailbox for ana@example.com');
 }
 
@@ -78,7 +78,7 @@ describe('defineCallable', () => {
   });
 
   it('hides an unexpected error from the caller and logs it redacted', async () => {
-    const callable = defineCallable(context, { request: v.unknown() }, throwPersonalError);
+    const callable = defineCallable(context, { request: v.unknown() }, throwErrorWithEmail);
 
     await expect(callFunction(callable, {}, ANA)).rejects.toMatchObject({
       code: 'internal',
@@ -118,7 +118,7 @@ describe('the rate limit of defineCallable', () => {
 
 describe('defineHttpFunction', () => {
   async function serveFailingFunction() {
-    const httpFunction = defineHttpFunction(context, { maxRequestBytes: 10 }, throwPersonalError);
+    const httpFunction = defineHttpFunction(context, { maxRequestBytes: 10 }, throwErrorWithEmail);
     const server = await serveHttpFunction(httpFunction);
     onTestFinished(server.close);
     return server.url;
@@ -138,7 +138,7 @@ describe('defineHttpFunction', () => {
 
 describe('defineScheduledJob', () => {
   it('logs an unexpected error redacted', async () => {
-    const job = defineScheduledJob(context, { schedule: 'every 1 minutes' }, throwPersonalError);
+    const job = defineScheduledJob(context, { schedule: 'every 1 minutes' }, throwErrorWithEmail);
 
     await job.run({ scheduleTime: '2027-05-03T12:00:00Z' });
 

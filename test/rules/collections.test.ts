@@ -25,27 +25,29 @@ const clients = await createClients(environment, {
   ),
 });
 
-const findAllowed = (operation: (client: Client) => Promise<unknown>) =>
+const findAllowedClients = (operation: (client: Client) => Promise<unknown>) =>
   findAllowedNames(clients, operation);
 
 async function expectWritesDenied(path: string) {
   const data = { esimId: ESIM_ID, totalMb: 100_000 };
   expect({
-    create: await findAllowed(({ firestore }) => firestore.doc(`${path}-new`).set(data)),
-    update: await findAllowed(({ firestore }) => firestore.doc(path).update(data)),
-    delete: await findAllowed(({ firestore }) => firestore.doc(path).delete()),
+    create: await findAllowedClients(({ firestore }) => firestore.doc(`${path}-new`).set(data)),
+    update: await findAllowedClients(({ firestore }) => firestore.doc(path).update(data)),
+    delete: await findAllowedClients(({ firestore }) => firestore.doc(path).delete()),
   }).toEqual({ create: [], update: [], delete: [] });
 }
 
 describe('catalog', () => {
   it('lets anyone get the current catalog', async () => {
     expect(
-      await findAllowed(({ firestore }) => firestore.doc('catalog/current').get()),
+      await findAllowedClients(({ firestore }) => firestore.doc('catalog/current').get()),
     ).toHaveLength(8);
   });
 
   it('lets no one list it', async () => {
-    expect(await findAllowed(({ firestore }) => firestore.collection('catalog').get())).toEqual([]);
+    expect(
+      await findAllowedClients(({ firestore }) => firestore.collection('catalog').get()),
+    ).toEqual([]);
   });
 
   it('lets no one write it', () => expectWritesDenied('catalog/current'));
@@ -56,12 +58,12 @@ describe.each(HOLDER_COLLECTIONS)('%s', (collection) => {
   const idField = collection === 'esims' ? '__name__' : 'esimId';
 
   it('lets only holders get a document', async () => {
-    expect(await findAllowed(({ firestore }) => firestore.doc(path).get())).toEqual(HOLDERS);
+    expect(await findAllowedClients(({ firestore }) => firestore.doc(path).get())).toEqual(HOLDERS);
   });
 
   it('lets only holders query by the eSIM id', async () => {
     expect(
-      await findAllowed(({ firestore }) =>
+      await findAllowedClients(({ firestore }) =>
         firestore.collection(collection).where(idField, '==', ESIM_ID).get(),
       ),
     ).toEqual(HOLDERS);
@@ -69,16 +71,16 @@ describe.each(HOLDER_COLLECTIONS)('%s', (collection) => {
 
   it('lets no one query a list of ids that includes an eSIM they do not hold', async () => {
     expect(
-      await findAllowed(({ firestore }) =>
+      await findAllowedClients(({ firestore }) =>
         firestore.collection(collection).where(idField, 'in', [ESIM_ID, OTHER_ESIM_ID]).get(),
       ),
     ).toEqual([]);
   });
 
   it('lets no one list the whole collection', async () => {
-    expect(await findAllowed(({ firestore }) => firestore.collection(collection).get())).toEqual(
-      [],
-    );
+    expect(
+      await findAllowedClients(({ firestore }) => firestore.collection(collection).get()),
+    ).toEqual([]);
   });
 
   it('lets no one write', () => expectWritesDenied(path));
@@ -86,7 +88,7 @@ describe.each(HOLDER_COLLECTIONS)('%s', (collection) => {
 
 it('lets no one change the usage history', async () => {
   expect(
-    await findAllowed(({ firestore }) =>
+    await findAllowedClients(({ firestore }) =>
       firestore.doc(`esims/${ESIM_ID}`).update({ usageHistory: [] }),
     ),
   ).toEqual([]);
@@ -97,8 +99,8 @@ describe.each(SERVER_COLLECTIONS)('server-only %s', (collection) => {
 
   it('lets no one get or query', async () => {
     expect({
-      get: await findAllowed(({ firestore }) => firestore.doc(path).get()),
-      query: await findAllowed(({ firestore }) =>
+      get: await findAllowedClients(({ firestore }) => firestore.doc(path).get()),
+      query: await findAllowedClients(({ firestore }) =>
         firestore.collection(collection).where('esimId', '==', ESIM_ID).get(),
       ),
     }).toEqual({ get: [], query: [] });
@@ -110,7 +112,9 @@ describe.each(SERVER_COLLECTIONS)('server-only %s', (collection) => {
 it('lets no one read or write their own grant', async () => {
   const grant = { esimIds: [ESIM_ID], buyerEsimIds: [ESIM_ID] };
   expect({
-    get: await findAllowed(({ firestore, name }) => firestore.doc(`grants/${name}`).get()),
-    set: await findAllowed(({ firestore, name }) => firestore.doc(`grants/${name}`).set(grant)),
+    get: await findAllowedClients(({ firestore, name }) => firestore.doc(`grants/${name}`).get()),
+    set: await findAllowedClients(({ firestore, name }) =>
+      firestore.doc(`grants/${name}`).set(grant),
+    ),
   }).toEqual({ get: [], set: [] });
 });

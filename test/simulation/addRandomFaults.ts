@@ -27,7 +27,7 @@ const PAYPAL_READ_METHODS = [
 /** Enough failures to outlast the 10 minutes of retries. */
 const PERMANENT_FAULT_COUNT = 30;
 
-/** Makes PayPal and the carrier misbehave for this purchase only. */
+/** Injects faults into PayPal and the carrier for this purchase only. */
 export function addRandomFaults(
   simulation: Simulation,
   random: Random,

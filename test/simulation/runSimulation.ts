@@ -11,7 +11,7 @@ import { auditSimulation } from './auditSimulation';
 import { createRandom, type Random } from './createRandom';
 import { createPayPalActivity } from './simulatePayPal';
 import { simulateTraveller } from './simulateTraveller';
-import { createSimulation, invoke, type Simulation } from './simulationState';
+import { createSimulation, invokeFunction, type Simulation } from './simulationState';
 
 const MAX_CONCURRENT_TRAVELLER_COUNT = 16;
 
@@ -22,7 +22,8 @@ const MAX_RECOVERY_HOUR_COUNT = 72;
 /** A run of the job can crash, and can overlap with another. */
 async function runJobs(simulation: Simulation, random: Random) {
   const { dependencies, smtp } = simulation.backend;
-  const runJob = () => invoke(simulation, random, (backend) => runPaymentJob(backend.dependencies));
+  const runJob = () =>
+    invokeFunction(simulation, random, (backend) => runPaymentJob(backend.dependencies));
   const isSmtpDown = random.drawBoolean(0.15);
   if (isSmtpDown) simulation.faultCount++;
   smtp.setAvailable(!isSmtpDown);
@@ -33,7 +34,7 @@ async function runJobs(simulation: Simulation, random: Random) {
   ]);
 }
 
-/** The operator imports prices now and then, and refunds the top-ups of reversed orders. */
+/** The operator imports prices at random, and refunds the top-ups of reversed orders. */
 async function runOperatorActivity(
   { backend: { dependencies } }: Simulation,
   random: Random,

@@ -5,7 +5,7 @@ import type { PaymentState } from '@farhop/core';
 import { type Checkout, createPurchaseSteps } from '../support/purchaseSteps';
 import { addRandomFaults } from './addRandomFaults';
 import type { Random } from './createRandom';
-import { invoke, type Simulation } from './simulationState';
+import { invokeFunction, type Simulation } from './simulationState';
 
 /** Each `yield` waits for the next simulated minute. */
 export type Script<Result = void> = AsyncGenerator<void, Result>;
@@ -33,27 +33,27 @@ export async function* payOnPage(
   simulation.checkouts.set(checkout.customId, checkout);
   addRandomFaults(simulation, random, checkout);
   const cardName = random.drawBoolean(0.25) ? random.drawItem(CARD_NAMES) : 'success';
-  const mishap = random.drawBoolean(0.3)
+  const pageFault = random.drawBoolean(0.3)
     ? random.drawItem(['doubleTap', 'twoPages', 'browserCloses', 'quoteExpires'])
     : null;
-  if (mishap) simulation.faultCount++;
+  if (pageFault) simulation.faultCount++;
 
-  const approve = (paymentMethod: 'card' | 'paypal') =>
-    invoke(simulation, random, (backend) =>
+  const approveOrder = (paymentMethod: 'card' | 'paypal') =>
+    invokeFunction(simulation, random, (backend) =>
       createPurchaseSteps(backend).approveCheckout(checkout, cardName, paymentMethod),
     );
-  const payPalOrderId = await approve('card');
+  const payPalOrderId = await approveOrder('card');
   const payPalOrderIds = [payPalOrderId];
-  if (mishap === 'doubleTap') payPalOrderIds.push(payPalOrderId);
-  if (mishap === 'twoPages') payPalOrderIds.push(await approve('paypal'));
-  if (mishap === 'browserCloses') return;
-  if (mishap === 'quoteExpires') yield* waitMinutes(random.drawInteger(14, 16));
+  if (pageFault === 'doubleTap') payPalOrderIds.push(payPalOrderId);
+  if (pageFault === 'twoPages') payPalOrderIds.push(await approveOrder('paypal'));
+  if (pageFault === 'browserCloses') return;
+  if (pageFault === 'quoteExpires') yield* waitMinutes(random.drawInteger(14, 16));
 
   await Promise.all(
     payPalOrderIds
       .filter((id) => id !== null)
       .map((id) =>
-        invoke(simulation, random, (backend) =>
+        invokeFunction(simulation, random, (backend) =>
           createPurchaseSteps(backend).captureCheckout(checkout, id),
         ),
       ),
@@ -71,7 +71,7 @@ export async function* watchPayment(
     const { state } = await steps.readPayment(checkout);
     const result =
       state === 'created'
-        ? await invoke(simulation, random, ({ dependencies }) =>
+        ? await invokeFunction(simulation, random, ({ dependencies }) =>
             voidPayment(dependencies, checkout.caller, checkout),
           )
         : null;

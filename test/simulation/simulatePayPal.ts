@@ -4,7 +4,7 @@ import pMap from 'p-map';
 import type { FakeWebhook } from '../../dev/backend/paypal/webhookQueue';
 import { createPurchaseSteps } from '../support/purchaseSteps';
 import type { Random } from './createRandom';
-import { invoke, type Simulation } from './simulationState';
+import { invokeFunction, type Simulation } from './simulationState';
 
 const MAX_CONCURRENT_WEBHOOK_COUNT = 8;
 
@@ -28,14 +28,14 @@ export function createPayPalActivity(simulation: Simulation, random: Random) {
 
   /** Also runs the trigger that the webhook's write would fire. */
   async function postWebhook(webhook: FakeWebhook) {
-    const result = await invoke(simulation, random, ({ dependencies }) =>
+    const result = await invokeFunction(simulation, random, ({ dependencies }) =>
       handlePayPalWebhook(dependencies, webhook),
     );
     if (result === null) delayedWebhooks.push(webhook);
 
     const checkout = simulation.checkouts.get(webhook.customId);
     if (checkout && webhook.eventType === 'PAYMENT.CAPTURE.COMPLETED') {
-      await invoke(simulation, random, (backend) =>
+      await invokeFunction(simulation, random, (backend) =>
         createPurchaseSteps(backend).runTrigger(checkout),
       );
     }

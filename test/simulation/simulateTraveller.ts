@@ -6,7 +6,7 @@ import { type Checkout, createPurchaseSteps } from '../support/purchaseSteps';
 import { TEST_PLAN } from '../support/testCatalog';
 import type { Random } from './createRandom';
 import { payOnPage, type Script, waitMinutes, watchPayment } from './simulateCheckout';
-import { invoke, type Simulation } from './simulationState';
+import { invokeFunction, type Simulation } from './simulationState';
 
 const MAX_ORDER_ATTEMPT_COUNT = 2;
 const JAPAN = { countryCode: 'JP', networkIds: ['jp-kddi'] };
@@ -66,7 +66,7 @@ async function* buyTopUp(simulation: Simulation, random: Random, holder: Holder)
     addDays: random.drawInteger(0, 5),
     addStops: random.drawBoolean(0.3) ? [JAPAN] : [],
   };
-  const topUp = await invoke(simulation, random, (backend) =>
+  const topUp = await invokeFunction(simulation, random, (backend) =>
     createPurchaseSteps(backend).openTopUp(holder, additions),
   );
   if (!topUp) return;
@@ -80,7 +80,7 @@ async function* cancelEsim(
   { caller, esimId }: Holder,
 ): Script {
   yield* waitMinutes(random.drawInteger(0, 4));
-  await invoke(simulation, random, ({ dependencies }) =>
+  await invokeFunction(simulation, random, ({ dependencies }) =>
     cancelOrder(dependencies, caller, { esimId }),
   );
 }

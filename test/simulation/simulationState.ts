@@ -19,7 +19,7 @@ export type Simulation = {
   /** The `customId` of each purchase whose traveller was told that nothing was charged. */
   unchargedCustomIds: Set<string>;
   reversedEsimIds: Set<string>;
-  /** Faults of the simulation's own making. The stand-ins count theirs. */
+  /** Faults that the simulation itself injects. The stand-ins count theirs. */
   faultCount: number;
 };
 
@@ -37,7 +37,7 @@ export function createSimulation(backend: TestBackend): Simulation {
  * Runs one function invocation, whose process may crash. Returns null after a crash, a refusal or a
  * failed outside call. Any other error is a defect, and ends the simulation.
  */
-export async function invoke<Result>(
+export async function invokeFunction<Result>(
   simulation: Simulation,
   random: Random,
   operation: (backend: TestBackend) => Promise<Result>,

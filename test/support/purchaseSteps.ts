@@ -30,7 +30,7 @@ export type Checkout = PurchaseKey & {
   caller: Caller;
 };
 
-export type TestCardName = keyof typeof TEST_CARDS;
+type TestCardName = keyof typeof TEST_CARDS;
 
 function buildCheckout(
   quote: Quote,
@@ -115,7 +115,7 @@ export function createPurchaseSteps(backend: TestBackend) {
   }
 
   /** Pays, delivers the webhooks and makes the first provisioning attempt. */
-  async function complete<Opened extends Checkout>(checkout: Opened) {
+  async function completeCheckout<OpenCheckout extends Checkout>(checkout: OpenCheckout) {
     await payCheckout(checkout);
     await deliverWebhooks(checkout);
     await runTrigger(checkout);
@@ -123,7 +123,7 @@ export function createPurchaseSteps(backend: TestBackend) {
   }
 
   async function buyEsim(options?: OrderOptions) {
-    return complete(await openOrder(options));
+    return completeCheckout(await openOrder(options));
   }
 
   /** Runs the payment job once a minute. */
@@ -155,7 +155,7 @@ export function createPurchaseSteps(backend: TestBackend) {
     payCheckout,
     deliverWebhooks,
     runTrigger,
-    complete,
+    completeCheckout,
     buyEsim,
     runJobForMinutes,
     runJobAfter,

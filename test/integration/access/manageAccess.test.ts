@@ -21,7 +21,7 @@ const functions = {
   ...createEsimFunctions(backend.context),
 };
 
-const redeem = (accessToken: string, uid: string) =>
+const callRedeemToken = (accessToken: string, uid: string) =>
   callFunction(functions.redeemToken, { accessToken }, { uid });
 const requestLinks = (email: string) =>
   callFunction(functions.requestOrderLinks, { email }, { uid: randomUUID() });
@@ -32,7 +32,7 @@ describe('createCompanionLink', () => {
     const { url } = await callFunction(functions.createCompanionLink, { esimId }, buyer);
 
     expect(url).toMatch(/^https:\/\/shop\.farhop\.example\/esim#[\w-]{43}$/);
-    expect(await redeem(findAccessToken(url) ?? '', 'friend')).toMatchObject({
+    expect(await callRedeemToken(findAccessToken(url) ?? '', 'friend')).toMatchObject({
       esimId,
       accessLevel: 'companion',
     });
@@ -49,7 +49,7 @@ describe('signOutOtherPhones', async () => {
 
   it("keeps the caller's grant and token", async () => {
     expect(await callFunction(functions.refreshUsage, { esimId }, buyer)).toEqual({});
-    expect(await redeem(accessToken, buyer.uid)).toMatchObject({ accessLevel: 'buyer' });
+    expect(await callRedeemToken(accessToken, buyer.uid)).toMatchObject({ accessLevel: 'buyer' });
   });
 
   it.each([
@@ -59,7 +59,7 @@ describe('signOutOtherPhones', async () => {
     await expect(callFunction(functions.refreshUsage, { esimId }, phone)).rejects.toMatchObject({
       details: { code: 'permissionDenied' },
     });
-    expect(await redeem(phone.accessToken, phone.uid)).toEqual({ result: 'refused' });
+    expect(await callRedeemToken(phone.accessToken, phone.uid)).toEqual({ result: 'refused' });
   });
 
   it("ends the link page for the caller's token and the order e-mail's", async () => {
@@ -72,7 +72,10 @@ describe('signOutOtherPhones', async () => {
   it('e-mails one new buyer link', async () => {
     expect(newEmails).toHaveLength(1);
     const newToken = findAccessToken(newEmails[0]?.text ?? '') ?? '';
-    expect(await redeem(newToken, 'third-phone')).toMatchObject({ esimId, accessLevel: 'buyer' });
+    expect(await callRedeemToken(newToken, 'third-phone')).toMatchObject({
+      esimId,
+      accessLevel: 'buyer',
+    });
   });
 });
 
@@ -138,5 +141,7 @@ it('lets the buyer of a lost phone recover, sign it out and move the balance', a
   const movedEsim = await readEsim(dependencies, esimId);
   expect(movedEsim).toMatchObject({ totalMb: 5000, usedMb: 1200 });
   expect(movedEsim.qrPayload).not.toBe(originalEsim.qrPayload);
-  expect(await redeem(lostPhone.accessToken, lostPhone.uid)).toEqual({ result: 'refused' });
+  expect(await callRedeemToken(lostPhone.accessToken, lostPhone.uid)).toEqual({
+    result: 'refused',
+  });
 });

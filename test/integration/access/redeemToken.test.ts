@@ -15,14 +15,14 @@ const backend = await useTestBackend();
 const { dependencies } = backend;
 const functions = createAccessFunctions(backend.context);
 
-const redeem = (accessToken: string, uid = 'new-phone') =>
+const callRedeemToken = (accessToken: string, uid = 'new-phone') =>
   callFunction(functions.redeemToken, { accessToken }, { uid });
 
 describe('redeemToken', async () => {
   const { esimId, orderId, accessToken, buyer } = await buyAndLinkTestEsim(backend);
 
   it('grants buyer access on a phone that did not make the purchase', async () => {
-    expect(await redeem(accessToken)).toEqual({
+    expect(await callRedeemToken(accessToken)).toEqual({
       result: 'granted',
       customToken: expect.any(String),
       esimId,
@@ -37,7 +37,10 @@ describe('redeemToken', async () => {
 
   it('keeps both eSIMs when two links are redeemed concurrently', async () => {
     const second = await buyTestEsim(backend);
-    await Promise.all([redeem(accessToken, 'two-links'), redeem(second.accessToken, 'two-links')]);
+    await Promise.all([
+      callRedeemToken(accessToken, 'two-links'),
+      callRedeemToken(second.accessToken, 'two-links'),
+    ]);
 
     const grant = await dependencies.db.grants.doc('two-links').get();
     expect(grant.data()?.esimIds.toSorted()).toEqual([esimId, second.esimId].toSorted());
@@ -45,19 +48,23 @@ describe('redeemToken', async () => {
 
   it("does not downgrade the buyer's phone when it redeems a companion link", async () => {
     const companion = await linkTestCompanion(backend, buyer, esimId);
-    expect(await redeem(companion.accessToken, buyer.uid)).toMatchObject({ accessLevel: 'buyer' });
+    expect(await callRedeemToken(companion.accessToken, buyer.uid)).toMatchObject({
+      accessLevel: 'buyer',
+    });
   });
 
   it("upgrades a companion's phone when it redeems the buyer's link", async () => {
     const companion = await linkTestCompanion(backend, buyer, esimId);
-    expect(await redeem(accessToken, companion.uid)).toMatchObject({ accessLevel: 'buyer' });
+    expect(await callRedeemToken(accessToken, companion.uid)).toMatchObject({
+      accessLevel: 'buyer',
+    });
   });
 
   it.each(['', 'a/b', 'x'.repeat(43), 'x'.repeat(5000)])(
     'refuses an unknown or malformed token and writes nothing (%#)',
     async (invalidToken) => {
       const updateTimes = await readUpdateTimes(backend);
-      expect(await redeem(invalidToken)).toEqual({ result: 'refused' });
+      expect(await callRedeemToken(invalidToken)).toEqual({ result: 'refused' });
       expect(await readUpdateTimes(backend)).toEqual(updateTimes);
     },
   );
@@ -74,7 +81,7 @@ describe('revokeAccessTokens', () => {
     const { esimId, accessToken } = await buyTestEsim(backend);
     await revokeAccessTokens(dependencies, { esimId });
 
-    expect(await redeem(accessToken)).toEqual({ result: 'refused' });
+    expect(await callRedeemToken(accessToken)).toEqual({ result: 'refused' });
     expect(await findAccessTokenRecord(dependencies, accessToken)).toBeNull();
   });
 
@@ -96,9 +103,9 @@ describe('revokeAccessTokens', () => {
   it('leaves no grant when it races redemptions', async () => {
     const { esimId, accessToken } = await buyTestEsim(backend);
     await Promise.all([
-      redeemToken(dependencies, { uid: 'racer-1' }, { accessToken }),
+      redeemToken(dependencies, { uid: 'phone-1' }, { accessToken }),
       revokeAccessTokens(dependencies, { esimId }),
-      redeemToken(dependencies, { uid: 'racer-2' }, { accessToken }),
+      redeemToken(dependencies, { uid: 'phone-2' }, { accessToken }),
     ]);
 
     const grants = await dependencies.db.grants.where('esimIds', 'array-contains', esimId).get();

@@ -108,10 +108,15 @@ describe('PayPal verifyWebhook', () => {
     expect(await client.verifyWebhook({ ...headers, 'paypal-cert-url': 'x' }, rawBody)).toBeNull();
   });
 
-  it('rejects missing headers and a body with trailing fields without calling PayPal', async () => {
-    const { payPal, client, headers, rawBody } = await startWithCompletedEvent();
+  it('rejects missing headers without calling PayPal', async () => {
+    const { payPal, client, rawBody } = await startWithCompletedEvent();
     payPal.addFault({ method: 'verifyWebhook', mode: 'serverError' });
     expect(await client.verifyWebhook({}, rawBody)).toBeNull();
+  });
+
+  it('rejects a body with trailing fields without calling PayPal', async () => {
+    const { payPal, client, headers, rawBody } = await startWithCompletedEvent();
+    payPal.addFault({ method: 'verifyWebhook', mode: 'serverError' });
     expect(await client.verifyWebhook(headers, `${rawBody},"webhook_id":"OTHER"`)).toBeNull();
   });
 

@@ -5,6 +5,7 @@ import { findAccessToken } from '@farhop/core';
 import { describe, expect, it } from 'vitest';
 
 import { buyTestEsim, payTestPurchase } from '../../support/buyTestEsim';
+import { sendEmailsTo } from '../../support/readTestState';
 import { useTestBackend } from '../../support/useTestBackend';
 import { createUnpaidOrder, createUnpaidTopUp } from '../../support/unpaidPurchases';
 import { OPERATOR_EMAIL, useOperatorCli } from './useOperatorCli';
@@ -18,11 +19,6 @@ const findOrder = async (query: string) => (await runJsonCommand(`find-orders ${
 async function getRedemptionResult(accessToken: string | null) {
   const request = { accessToken: accessToken ?? '' };
   return (await redeemToken(dependencies, { uid: 'phone' }, request)).result;
-}
-
-async function sendEmailsTo(email: string) {
-  await runEmailJob(dependencies);
-  return backend.smtp.getMessages().filter(({ to }) => to.includes(email));
 }
 
 describe('find-orders', async () => {
@@ -74,8 +70,13 @@ describe('revoke-links', () => {
     await runEmailJob(dependencies);
     await runJsonCommand(`revoke-links ${orderId}`);
     await requestOrderLinks(dependencies, { email });
+    expect(await sendEmailsTo(backend, email)).toEqual([]);
+  });
+
+  it('makes resend-link ask for an address', async () => {
+    const { orderId } = await buyTestEsim(backend);
+    await runJsonCommand(`revoke-links ${orderId}`);
     expect((await runCommand(`resend-link ${orderId}`)).diagnostics).toContain('is blocked');
-    expect(await sendEmailsTo(email)).toHaveLength(1);
   });
 
   it('refuses an address that has several orders', async () => {
@@ -92,14 +93,14 @@ describe('resend-link', () => {
     const { orderId, email, accessToken } = await buyTestEsim(backend);
     await runEmailJob(dependencies);
     await runJsonCommand(`resend-link ${orderId}`);
-    const [, message] = await sendEmailsTo(email);
+    const [message] = await sendEmailsTo(backend, email);
     expect(await getRedemptionResult(findAccessToken(message?.text ?? ''))).toBe('granted');
     expect(await getRedemptionResult(accessToken)).toBe('granted');
   });
 
   it('revokes the links of a mistyped address', async () => {
     const { orderId, email } = await buyTestEsim(backend);
-    const [message] = await sendEmailsTo(email);
+    const [message] = await sendEmailsTo(backend, email);
     await runJsonCommand(`resend-link ${orderId} --to corrected@example.com`);
     expect(message?.text).toContain('/esim#');
     expect(await getRedemptionResult(findAccessToken(message?.text ?? ''))).toBe('refused');
@@ -109,7 +110,7 @@ describe('resend-link', () => {
     const { orderId } = await buyTestEsim(backend);
     await runJsonCommand(`revoke-links ${orderId}`);
     await runJsonCommand(`resend-link ${orderId} --to Ben@Example.com`);
-    const [message] = await sendEmailsTo('ben@example.com');
+    const [message] = await sendEmailsTo(backend, 'ben@example.com');
     expect(await getRedemptionResult(findAccessToken(message?.text ?? ''))).toBe('granted');
     expect(await findOrder(orderId)).toMatchObject({ email: 'ben@example.com', isBlocked: false });
   });

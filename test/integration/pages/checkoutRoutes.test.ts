@@ -15,8 +15,9 @@ async function startPayment(paymentMethod = 'card') {
   const { payPalOrderId } = await (
     await postJson(`${checkoutUrl}/paypal-order`, { paymentMethod })
   ).json();
-  const capture = async () => (await postJson(`${checkoutUrl}/capture`, { payPalOrderId })).json();
-  return { checkoutUrl, payPalOrderId, capture };
+  const postCapture = async () =>
+    (await postJson(`${checkoutUrl}/capture`, { payPalOrderId })).json();
+  return { checkoutUrl, payPalOrderId, postCapture };
 }
 
 it("allows scripts from itself and the payment SDKs' hosts only", async () => {
@@ -28,11 +29,11 @@ it("allows scripts from itself and the payment SDKs' hosts only", async () => {
 });
 
 it('reveals neither the access token nor the e-mail address', async () => {
-  const { checkoutUrl, accessToken } = await createUnpaidOrder(backend);
+  const { checkoutUrl, accessToken, email } = await createUnpaidOrder(backend);
   const html = await (await fetch(checkoutUrl)).text();
   expect(html).toContain('Pay €10.00');
   expect(checkoutUrl + html).not.toContain(accessToken);
-  expect(html).not.toContain('traveller@example.com');
+  expect(html).not.toContain(email);
 });
 
 it.each([
@@ -42,21 +43,21 @@ it.each([
   ['authenticationFailed', 'declined'],
   ['pending', 'confirming'],
 ] as const)('reports the capture of test card %s as %s', async (cardName, expectedStatus) => {
-  const { payPalOrderId, capture } = await startPayment();
+  const { payPalOrderId, postCapture } = await startPayment();
   payPal.approveOrder(payPalOrderId, { cardNumber: TEST_CARDS[cardName].number });
-  expect(await capture()).toEqual({ status: expectedStatus });
+  expect(await postCapture()).toEqual({ status: expectedStatus });
 });
 
 it('stays payable when the order is not approved', async () => {
-  const { capture } = await startPayment();
-  expect(await capture()).toEqual({ status: 'payable' });
+  const { postCapture } = await startPayment();
+  expect(await postCapture()).toEqual({ status: 'payable' });
 });
 
 it('reports an unknown outcome when PayPal is down after the approval', async () => {
-  const { payPalOrderId, capture } = await startPayment();
+  const { payPalOrderId, postCapture } = await startPayment();
   payPal.approveOrder(payPalOrderId, { cardNumber: TEST_CARDS.success.number });
   payPal.addFault({ method: 'getOrder', mode: 'serverError' });
-  expect(await capture()).toEqual({ status: 'confirming' });
+  expect(await postCapture()).toEqual({ status: 'confirming' });
 });
 
 it('captures when PayPal redirects to the return URL', async () => {

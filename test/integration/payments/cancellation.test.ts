@@ -6,12 +6,16 @@ import { describe, expect, it } from 'vitest';
 import { callFunction } from '../../support/callFunction';
 import { createTestCaller } from '../../support/createTestCaller';
 import { type Checkout, createPurchaseSteps } from '../../support/purchaseSteps';
-import { DELIVERED, NOT_CHARGED, REFUNDED, usePaymentTest } from './usePaymentTest';
+import {
+  DELIVERED,
+  NOT_CHARGED,
+  REFUNDED,
+  REFUNDED_TOP_UP,
+  usePaymentTest,
+} from './usePaymentTest';
 
 const { backend, dependencies, provider, steps, getOutcome } = await usePaymentTest();
 const functions = createPaymentFunctions(backend.context);
-
-const REFUNDED_TOP_UP = { capturedCents: [600], refundedCents: [600], isDelivered: false };
 
 const cancelOrder = ({ esimId, caller }: Pick<Checkout, 'esimId' | 'caller'>) =>
   callFunction(functions.cancelOrder, { esimId }, caller);
@@ -30,7 +34,7 @@ async function addCompanion({ id: orderId, esimId }: Checkout) {
 describe('cancelOrder', () => {
   it("refunds the order and a companion's top-up for the buyer on a new phone", async () => {
     const order = await steps.buyEsim();
-    const topUp = await steps.complete(
+    const topUp = await steps.completeCheckout(
       await steps.openTopUp(await addCompanion(order), { addGb: 5 }),
     );
 
@@ -164,17 +168,17 @@ describe('a cancellation that races a top-up', () => {
   it('refunds it if the carrier has just applied it', async () => {
     const order = await steps.buyEsim();
     const topUp = await steps.openTopUp(order, { addGb: 5 });
-    const topUpSlowly: typeof dependencies.esimProvider.topUp = async (...parameters) => {
+    const topUpThenCancel: typeof dependencies.esimProvider.topUp = async (...parameters) => {
       const result = await dependencies.esimProvider.topUp(...parameters);
       await cancelOrder(order);
       return result;
     };
-    const esimProvider = { ...dependencies.esimProvider, topUp: topUpSlowly };
+    const esimProvider = { ...dependencies.esimProvider, topUp: topUpThenCancel };
 
     await createPurchaseSteps({
       ...backend,
       dependencies: { ...dependencies, esimProvider },
-    }).complete(topUp);
+    }).completeCheckout(topUp);
 
     expect(getOutcome(topUp)).toEqual(REFUNDED_TOP_UP);
   });

@@ -34,7 +34,7 @@ describe('a capture without approval', () => {
     });
 
     expect((await steps.captureCheckout(order)).state).toBe('created');
-    expect(getOutcome(await steps.complete(order))).toEqual(DELIVERED);
+    expect(getOutcome(await steps.completeCheckout(order))).toEqual(DELIVERED);
   });
 
   it('keeps only the 20 most recent states however often it repeats', async () => {

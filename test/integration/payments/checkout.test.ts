@@ -170,7 +170,7 @@ describe('a repeated createOrder', () => {
     const order = await steps.openOrder();
 
     await repeatOrder(order);
-    await steps.complete(order);
+    await steps.completeCheckout(order);
 
     expect((await dependencies.db.orderContacts.doc(order.id).get()).get('email')).toBe(
       'corrected@example.com',
@@ -225,7 +225,7 @@ describe('a quote', () => {
       await dependencies.db.catalog.set(createRepricedCatalog(3, 1));
     });
 
-    await steps.complete(order);
+    await steps.completeCheckout(order);
 
     expect(getOutcome(order)).toEqual(DELIVERED);
     expect((await steps.openOrder()).quote.price.totalCents).toBe(2000);

@@ -29,7 +29,7 @@ async function crashAtEveryStep(
 }
 
 const completePurchase = (crashingBackend: TestBackend, checkout: Checkout) =>
-  createPurchaseSteps(crashingBackend).complete(checkout);
+  createPurchaseSteps(crashingBackend).completeCheckout(checkout);
 
 describe('a crash between any two steps, with no webhook afterwards', () => {
   it('leaves an order either uncharged or delivered', async () => {

@@ -42,7 +42,7 @@ describe('the e-mails of a purchase', () => {
   it('announce the refund of an undelivered order once', async () => {
     const order = await steps.openOrder();
     provider.addFault({ method: 'create', mode: 'unavailable', esimId: order.esimId });
-    await steps.complete(order);
+    await steps.completeCheckout(order);
 
     await steps.runJobAfter(10 * MINUTE_MS);
     await runEmailJob(dependencies);
@@ -61,12 +61,12 @@ describe('the logs of a whole purchase', () => {
     const { esimId, customId } = order;
     provider.addFault({ method: 'create', mode: 'timeoutAfterApply', esimId, count: 1 });
     payPal.addFault({ method: 'refundCapture', mode: 'serverError', customId, count: 1 });
-    await steps.complete(order);
+    await steps.completeCheckout(order);
     await steps.runJobForMinutes(1);
     await runEmailJobWithoutSmtp();
     clock.advance(HOUR_MS);
     await runEmailJob(dependencies);
-    await steps.complete(await steps.openTopUp(order, { addGb: 1 }));
+    await steps.completeCheckout(await steps.openTopUp(order, { addGb: 1 }));
     await cancelOrder(dependencies, order.caller, { esimId });
     await steps.runJobForMinutes(1);
     await runEmailJob(dependencies);

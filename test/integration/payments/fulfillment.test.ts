@@ -34,7 +34,7 @@ async function fulfillWithRetryAfter(order: Checkout, retryAfter: string) {
 }
 
 describe('the trigger', () => {
-  async function payAndCaptureChange() {
+  async function payAndRecordChange() {
     const order = await steps.openOrder();
     const reference = dependencies.db.firestore.doc(`orders/${order.id}`);
     await steps.payCheckout(order);
@@ -44,7 +44,7 @@ describe('the trigger', () => {
   }
 
   it('delivers when the order becomes paid', async () => {
-    const { order, change } = await payAndCaptureChange();
+    const { order, change } = await payAndRecordChange();
 
     await handlePurchaseChange(dependencies, change);
 
@@ -52,7 +52,7 @@ describe('the trigger', () => {
   });
 
   it('ignores a later write to a paid order', async () => {
-    const { order, change } = await payAndCaptureChange();
+    const { order, change } = await payAndRecordChange();
 
     await handlePurchaseChange(dependencies, { before: change.after, after: change.after });
 
@@ -60,7 +60,7 @@ describe('the trigger', () => {
   });
 
   it('polls a carrier that answers "pending"', async () => {
-    const { order, change } = await payAndCaptureChange();
+    const { order, change } = await payAndRecordChange();
     provider.addFault({ method: 'create', mode: 'pending', esimId: order.esimId, count: 1 });
 
     await handlePurchaseChange(dependencies, change);
@@ -69,9 +69,9 @@ describe('the trigger', () => {
   });
 
   it('leaves a delivered eSIM unchanged when its event is repeated', async () => {
-    const { order, change } = await payAndCaptureChange();
+    const { order, change } = await payAndRecordChange();
     await handlePurchaseChange(dependencies, change);
-    await steps.complete(await steps.openTopUp(order, { addGb: 2 }));
+    await steps.completeCheckout(await steps.openTopUp(order, { addGb: 2 }));
 
     await handlePurchaseChange(dependencies, change);
 

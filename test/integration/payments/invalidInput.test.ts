@@ -7,10 +7,11 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { callFunction, type TestCaller } from '../../support/callFunction';
 import { createTestCaller } from '../../support/createTestCaller';
 import type { Checkout } from '../../support/purchaseSteps';
+import { readUpdateTimes } from '../../support/readTestState';
 import { TEST_CATALOG, TEST_PLAN, TEST_LOCALE } from '../../support/testCatalog';
 import { usePaymentTest } from './usePaymentTest';
 
-const { backend, dependencies, steps } = await usePaymentTest();
+const { backend, steps } = await usePaymentTest();
 const functions = createPaymentFunctions(backend.context);
 
 const FRANCE = { countryCode: 'FR', networkIds: ['fr-sfr'] };
@@ -18,24 +19,6 @@ const NINE_STOPS = TEST_CATALOG.countries.map(({ code, networks }) => ({
   countryCode: code,
   networkIds: networks.map(({ id }) => id),
 }));
-const COLLECTION_NAMES = [
-  'quotes',
-  'orders',
-  'orderContacts',
-  'topUps',
-  'esims',
-  'accessTokens',
-  'checkoutKeys',
-];
-
-async function readDocumentVersions() {
-  const snapshots = await Promise.all(
-    COLLECTION_NAMES.map((name) => dependencies.db.firestore.collection(name).select().get()),
-  );
-  return snapshots.flatMap(({ docs }) =>
-    docs.map(({ ref, updateTime }) => `${ref.path} ${updateTime.valueOf()}`),
-  );
-}
 
 async function expectRefusal(
   callable: Parameters<typeof callFunction>[0],
@@ -43,9 +26,9 @@ async function expectRefusal(
   caller: TestCaller | null,
   code: string,
 ) {
-  const versionsBefore = await readDocumentVersions();
+  const updateTimes = await readUpdateTimes(backend);
   await expect(callFunction(callable, data, caller)).rejects.toMatchObject({ details: { code } });
-  expect(await readDocumentVersions()).toEqual(versionsBefore);
+  expect(await readUpdateTimes(backend)).toEqual(updateTimes);
 }
 
 let order: Checkout;
@@ -196,7 +179,7 @@ describe('createTopUp refuses and writes nothing for', () => {
 
   it('a quote from before another top-up', async () => {
     const quote = await callFunction(functions.createTopUpQuote, buildTopUpRequest(), order.caller);
-    await steps.complete(await steps.openTopUp(order, { addDays: 1 }));
+    await steps.completeCheckout(await steps.openTopUp(order, { addDays: 1 }));
     await expectRefusal(
       functions.createTopUp,
       { quoteId: quote.id, locale: TEST_LOCALE },

@@ -4,7 +4,7 @@ import { DAY_MS, getEsimStatus } from '@farhop/core';
 import { describe, expect, it } from 'vitest';
 
 import type { Checkout } from '../../support/purchaseSteps';
-import { DELIVERED, REFUNDED, usePaymentTest } from './usePaymentTest';
+import { DELIVERED, REFUNDED, REFUNDED_TOP_UP, usePaymentTest } from './usePaymentTest';
 
 const {
   backend,
@@ -24,17 +24,13 @@ const getLastRefundId = (checkout: Checkout) => getCapture(checkout).refunds.at(
 describe("the operator's refund", () => {
   it('cancels an installed eSIM and refunds the order and its top-ups', async () => {
     const order = await steps.buyEsim();
-    const topUp = await steps.complete(await steps.openTopUp(order, { addGb: 5 }));
+    const topUp = await steps.completeCheckout(await steps.openTopUp(order, { addGb: 5 }));
     provider.install(order.esimId);
 
     await refundAsOperator(order);
 
     expect(getOutcome(order)).toEqual(REFUNDED);
-    expect(getOutcome(topUp)).toEqual({
-      capturedCents: [600],
-      refundedCents: [600],
-      isDelivered: false,
-    });
+    expect(getOutcome(topUp)).toEqual(REFUNDED_TOP_UP);
   });
 
   it('refunds once when it is repeated', async () => {
@@ -222,7 +218,7 @@ describe('a refund or reversal made at PayPal', () => {
 
   it('keeps the eSIM and lists a refunded top-up', async () => {
     const order = await steps.buyEsim();
-    const topUp = await steps.complete(await steps.openTopUp(order, { addGb: 5 }));
+    const topUp = await steps.completeCheckout(await steps.openTopUp(order, { addGb: 5 }));
 
     payPal.reverseCapture(getCapture(topUp).id);
     await steps.deliverWebhooks(topUp);
@@ -233,7 +229,7 @@ describe('a refund or reversal made at PayPal', () => {
 
   it("lists a reversed order's top-ups, which the operator can then refund", async () => {
     const order = await steps.buyEsim();
-    const topUp = await steps.complete(await steps.openTopUp(order, { addGb: 5 }));
+    const topUp = await steps.completeCheckout(await steps.openTopUp(order, { addGb: 5 }));
     payPal.reverseCapture(getCapture(order).id);
     await steps.deliverWebhooks(order);
     expect(await findReviewReasons(topUp)).toEqual(['orderRefunded']);

@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 
 import { readEventAlerts } from '../../support/readTestState';
 import { TEST_PLAN } from '../../support/testCatalog';
-import { DELIVERED, NOT_CHARGED, usePaymentTest } from './usePaymentTest';
+import { DELIVERED, NOT_CHARGED, REFUNDED_TOP_UP, usePaymentTest } from './usePaymentTest';
 
 const { backend, provider, steps, getOutcome, findCarrierEsim } = await usePaymentTest();
 const { clock } = backend;
@@ -13,7 +13,9 @@ describe('a top-up', () => {
   it('extends the days, and sets no expiry, before the first connection', async () => {
     const order = await steps.buyEsim();
 
-    const topUp = await steps.complete(await steps.openTopUp(order, { addGb: 5, addDays: 5 }));
+    const topUp = await steps.completeCheckout(
+      await steps.openTopUp(order, { addGb: 5, addDays: 5 }),
+    );
 
     const totals = { totalMb: 10_000, days: 15, expiresAt: null };
     expect(await steps.readEsim(order)).toMatchObject(totals);
@@ -26,7 +28,7 @@ describe('a top-up', () => {
     const { iccid, qrPayload } = (await steps.readEsim(order)) ?? {};
     provider.useData(order.esimId, 5000);
 
-    await steps.complete(await steps.openTopUp(order, { addGb: 2 }));
+    await steps.completeCheckout(await steps.openTopUp(order, { addGb: 2 }));
 
     const esim = await steps.readEsim(order);
     expect(esim).toMatchObject({ iccid, qrPayload, totalMb: 7000, usedMb: 5000 });
@@ -38,7 +40,7 @@ describe('a top-up', () => {
     provider.attach(order.esimId);
     clock.advance(30 * DAY_MS);
 
-    await steps.complete(await steps.openTopUp(order, { addDays: 3 }));
+    await steps.completeCheckout(await steps.openTopUp(order, { addDays: 3 }));
 
     const expiresAt = clock.getNow() + 3 * DAY_MS;
     expect((await steps.readEsim(order))?.expiresAt).toBe(expiresAt);
@@ -56,7 +58,7 @@ describe('a top-up', () => {
       count: 2,
     });
 
-    await steps.complete(await steps.openTopUp(order, { addDays: 3 }));
+    await steps.completeCheckout(await steps.openTopUp(order, { addDays: 3 }));
     await steps.runJobForMinutes(2);
 
     expect((await steps.readEsim(order))?.expiresAt).toBe(
@@ -145,7 +147,9 @@ describe('two phones that top up at once', () => {
   it('each get what they paid for, the second after a new quote', async () => {
     const { order, topUps, staleTopUp } = await topUpAtOnce(TEST_PLAN);
 
-    const requotedTopUp = await steps.complete(await steps.openTopUp(staleTopUp, { addGb: 5 }));
+    const requotedTopUp = await steps.completeCheckout(
+      await steps.openTopUp(staleTopUp, { addGb: 5 }),
+    );
 
     const capturedCents = [...topUps, requotedTopUp].flatMap(
       (topUp) => getOutcome(topUp).capturedCents,
@@ -168,7 +172,7 @@ describe('two phones that top up at once', () => {
   it('are not charged for a quote from before the other top-up', async () => {
     const order = await steps.buyEsim();
     const staleTopUp = await steps.openTopUp(order, { addGb: 1 });
-    await steps.complete(await steps.openTopUp(await steps.addHolder(order), { addGb: 1 }));
+    await steps.completeCheckout(await steps.openTopUp(await steps.addHolder(order), { addGb: 1 }));
 
     expect(await steps.payCheckout(staleTopUp)).toMatchObject({
       state: 'voided',
@@ -183,15 +187,11 @@ describe('a top-up that the carrier never confirms', () => {
     async (mode) => {
       const order = await steps.buyEsim();
       provider.addFault({ method: 'topUp', mode, esimId: order.esimId });
-      const topUp = await steps.complete(await steps.openTopUp(order, { addGb: 5 }));
+      const topUp = await steps.completeCheckout(await steps.openTopUp(order, { addGb: 5 }));
 
       await steps.runJobAfter(10 * MINUTE_MS);
 
-      expect(getOutcome(topUp)).toEqual({
-        capturedCents: [600],
-        refundedCents: [600],
-        isDelivered: false,
-      });
+      expect(getOutcome(topUp)).toEqual(REFUNDED_TOP_UP);
       expect(getOutcome(order)).toEqual(DELIVERED);
       expect(findCarrierEsim(order)?.totals?.totalMb).toBe(5000);
       expect(await steps.readEsim(order)).toMatchObject({
@@ -216,7 +216,7 @@ describe('a top-up that the carrier never confirms', () => {
       esimId: order.esimId,
       count: 1,
     });
-    await steps.complete(await steps.openTopUp(order, { addGb: 5 }));
+    await steps.completeCheckout(await steps.openTopUp(order, { addGb: 5 }));
 
     await steps.runJobAfter(10 * MINUTE_MS);
     await expect(steps.openTopUp(order, { addGb: 1 })).rejects.toMatchObject({
@@ -224,7 +224,7 @@ describe('a top-up that the carrier never confirms', () => {
     });
 
     await steps.runJobForMinutes(1);
-    await steps.complete(await steps.openTopUp(order, { addGb: 1 }));
+    await steps.completeCheckout(await steps.openTopUp(order, { addGb: 1 }));
     expect(findCarrierEsim(order)?.totals?.totalMb).toBe(6000);
   });
 });

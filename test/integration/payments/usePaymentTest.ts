@@ -10,6 +10,9 @@ export const DELIVERED = { capturedCents: [1000], refundedCents: [], isDelivered
 export const REFUNDED = { capturedCents: [1000], refundedCents: [1000], isDelivered: false };
 export const NOT_CHARGED = { capturedCents: [], refundedCents: [], isDelivered: false };
 
+/** A refunded top-up of 5 GB on TEST_PLAN. */
+export const REFUNDED_TOP_UP = { capturedCents: [600], refundedCents: [600], isDelivered: false };
+
 export async function usePaymentTest() {
   const backend = await useTestBackend();
   afterEach(() => {

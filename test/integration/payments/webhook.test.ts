@@ -52,20 +52,22 @@ describe('the PAYMENT.CAPTURE.COMPLETED webhook', () => {
 
   it("marks the order paid when it arrives before the capture's response", async () => {
     const order = await steps.openOrder();
-    const captureOrderSlowly: typeof dependencies.payPal.captureOrder = async (...parameters) => {
+    const captureThenPostWebhook: typeof dependencies.payPal.captureOrder = async (
+      ...parameters
+    ) => {
       const outcome = await dependencies.payPal.captureOrder(...parameters);
       await postWebhook(takeCompletedWebhook(order));
       return outcome;
     };
-    const slowSteps = createPurchaseSteps({
+    const interceptedSteps = createPurchaseSteps({
       ...backend,
       dependencies: {
         ...dependencies,
-        payPal: { ...dependencies.payPal, captureOrder: captureOrderSlowly },
+        payPal: { ...dependencies.payPal, captureOrder: captureThenPostWebhook },
       },
     });
 
-    expect((await slowSteps.payCheckout(order)).state).toBe('paid');
+    expect((await interceptedSteps.payCheckout(order)).state).toBe('paid');
   });
 
   it("is read from PayPal's event list when it is a minute late", async () => {
