@@ -19,7 +19,7 @@ export const DEFAULT_PORTS = {
   eventarc: 9288,
   tasks: 9489,
 };
-export type ServerName = keyof typeof DEFAULT_PORTS;
+type ServerName = keyof typeof DEFAULT_PORTS;
 
 /** Carries a `StackConfig` as JSON from the runner to the Functions emulator. */
 export const STACK_CONFIG_VARIABLE = 'FARHOP_STACK_CONFIG';

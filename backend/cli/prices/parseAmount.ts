@@ -5,7 +5,7 @@ import { type Cell, getCellText, toHalfWidth } from './cell';
 import { isCurrencyMarker } from './currency';
 import type { ParseResult } from './priceFileError';
 
-export type Amount = { cents: number; currencyMarker: string | null };
+type Amount = { cents: number; currencyMarker: string | null };
 
 const MAX_TEXT_LENGTH = 40;
 /** A spreadsheet formula yields 0.30000000000000004 for 0.1 + 0.2. */

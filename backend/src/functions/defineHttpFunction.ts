@@ -4,8 +4,8 @@ import type { Dependencies } from '../dependencies';
 import { describeError } from '../describeError';
 import { buildDeployOptions, type FunctionContext, type RuntimeOptions } from './functionContext';
 
-export type HttpRequest = Parameters<HttpsFunction>[0];
-export type HttpResponse = Parameters<HttpsFunction>[1];
+type HttpRequest = Parameters<HttpsFunction>[0];
+type HttpResponse = Parameters<HttpsFunction>[1];
 
 /** PayPal's webhook events, the largest bodies, take a few kilobytes. */
 const DEFAULT_MAX_REQUEST_BYTES = 128 * 1024;

@@ -1,6 +1,6 @@
 export type RateLimit = { maxRequestCount: number; windowMs: number };
 
-export type RateLimiter = { tryAcquire: (key: string, now: number) => boolean };
+type RateLimiter = { tryAcquire: (key: string, now: number) => boolean };
 
 /**
  * Counts requests per key in fixed windows. The counts are in memory, so a check costs no database

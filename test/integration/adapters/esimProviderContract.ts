@@ -7,7 +7,7 @@ import type {
 import { parseActivationCode } from '@farhop/core';
 import { describe, expect, it, vi } from 'vitest';
 
-export type ContractSubject = {
+type ContractSubject = {
   provider: EsimProvider;
   /** A route that the carrier sells. */
   stops: CarrierPlan['stops'];

@@ -5,7 +5,7 @@ import { parseJsonOrNull } from '../parseJson';
 import { hasValidSignature, type SignedRequest } from '../signature';
 
 const CarrierCallbackSchema = v.object({ eventId: v.string(), esimId: IdSchema });
-export type CarrierCallback = v.InferOutput<typeof CarrierCallbackSchema>;
+type CarrierCallback = v.InferOutput<typeof CarrierCallbackSchema>;
 
 /** Null if the signature is wrong, the timestamp is outside the replay window or the body is invalid. */
 export function verifyCarrierSignature(request: SignedRequest): CarrierCallback | null {

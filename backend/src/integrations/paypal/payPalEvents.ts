@@ -36,7 +36,7 @@ export const EventEnvelopeSchema = v.object({
   event_type: v.string(),
   resource: v.optional(v.unknown()),
 });
-export type EventEnvelope = v.InferOutput<typeof EventEnvelopeSchema>;
+type EventEnvelope = v.InferOutput<typeof EventEnvelopeSchema>;
 
 export const EventListSchema = v.object({ events: v.optional(v.array(EventEnvelopeSchema), []) });
 

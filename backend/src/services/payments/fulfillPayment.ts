@@ -18,7 +18,7 @@ import { prepareRefund, refundInStates } from './startRefund';
 import { type DecideChanges, updatePayment } from './updatePayment';
 
 /** `pending`: the carrier is still working. `failed`: the call failed, and the job retries it. */
-export type FulfillmentResult = 'finished' | 'pending' | 'failed';
+type FulfillmentResult = 'finished' | 'pending' | 'failed';
 
 /**
  * One attempt to deliver a `paid` purchase, or its refund once the timeout has passed.

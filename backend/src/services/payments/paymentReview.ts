@@ -5,7 +5,7 @@ import type { Dependencies } from '../../dependencies';
 import { getReviewReasons, type ReviewReason } from './reviewReasons';
 import { updatePayment } from './updatePayment';
 
-export type PaymentReview = { purchase: StoredPurchase; reasons: ReviewReason[] };
+type PaymentReview = { purchase: StoredPurchase; reasons: ReviewReason[] };
 
 /** Oldest purchase first. */
 export async function listPaymentsForReview({

@@ -9,7 +9,7 @@ import { addIncident } from './reviewReasons';
 import { updatePayment } from './updatePayment';
 
 /** What PayPal said about a capture, in an API response or an event. Reports come in any order. */
-export type CaptureReport = {
+type CaptureReport = {
   capture: PayPalCapture;
   payPalOrderId: string | null;
   /** True only for a verified PAYMENT.CAPTURE.COMPLETED event. */

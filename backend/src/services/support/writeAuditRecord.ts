@@ -2,7 +2,7 @@ import type { Actor, AuditRecord } from '../../db/auditRecord';
 import type { Writer } from '../../db/writer';
 import type { Dependencies } from '../../dependencies';
 
-export type AuditInput = {
+type AuditInput = {
   actor: Actor;
   action: AuditRecord['action'];
   orderId?: string;
