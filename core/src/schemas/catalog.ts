@@ -20,7 +20,7 @@ export const NetworkSchema = v.object({
 });
 export type Network = v.InferOutput<typeof NetworkSchema>;
 
-export const CountrySchema = v.object({
+const CountrySchema = v.object({
   code: CountryCodeSchema,
   networks: v.pipe(v.array(NetworkSchema), v.nonEmpty(), v.maxLength(MAX_NETWORKS_PER_COUNTRY)),
 });

@@ -1,6 +1,10 @@
 import * as v from 'valibot';
 
-export function createIntegerSchema(fieldName: string, min: number, max: number) {
+export function createIntegerSchema(
+  fieldName: string,
+  min: number,
+  max: number,
+): v.GenericSchema<number> {
   const formatMessage = (issue: v.BaseIssue<unknown>): string =>
     `${fieldName} must be an integer from ${min} to ${max}, received ${issue.received}`;
   return v.pipe(

@@ -16,7 +16,7 @@ export const AddGbSchema = createIntegerSchema('addGb', 0, MAX_DATA_GB);
 export const AddDaysSchema = createIntegerSchema('addDays', 0, MAX_DAYS);
 
 /** `totalCents` is the sum of the other three fields. */
-export const PriceSchema = v.object({
+const PriceSchema = v.object({
   dataCents: NonNegativeIntegerSchema,
   daysCents: NonNegativeIntegerSchema,
   roundingCents: NonNegativeIntegerSchema,

@@ -5,7 +5,7 @@ import { NetworkIdSchema, NetworkSchema } from './catalog';
 import { CountryCodeSchema, hasUniqueValues } from './primitives';
 
 /** A stop as the client sends it: ids only, never prices. Its position is its array index. */
-export const StopSelectionSchema = v.object({
+const StopSelectionSchema = v.object({
   countryCode: CountryCodeSchema,
   networkIds: v.pipe(
     v.array(NetworkIdSchema),

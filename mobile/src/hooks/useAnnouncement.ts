@@ -1,6 +1,7 @@
-import { announceText } from '../lib/announceText';
 import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect } from 'react';
+
+import { announceText } from '../lib/announceText';
 
 /** Has the screen reader speak `text` when it appears or changes. */
 export function useAnnouncement(text: string | undefined): void {

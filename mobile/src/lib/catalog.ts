@@ -1,6 +1,6 @@
 import { type Catalog, CatalogSchema, CodedError, MINUTE_MS } from '@farhop/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { queryOptions } from '@tanstack/react-query';
+import { queryOptions, type UseQueryOptions } from '@tanstack/react-query';
 
 import type { Services } from './services';
 import { readRecord, writeRecord } from './storage/versionedRecord';
@@ -26,11 +26,11 @@ async function downloadCatalog(services: Services): Promise<Catalog> {
   return catalog;
 }
 
-export function createCatalogQuery(services: Services) {
-  return queryOptions({
+export function createCatalogQuery(services: Services): UseQueryOptions<Catalog> {
+  return {
     queryKey: CATALOG_QUERY_KEY,
     queryFn: () => downloadCatalog(services),
     staleTime: CATALOG_STALE_TIME_MS,
     gcTime: Infinity,
-  });
+  };
 }

@@ -23,7 +23,7 @@ export type Observer<Value> = {
 };
 
 /**
- * The app's whole view of Firebase. A refusal is a `CodedError`; an unreachable or unresponsive
+ * The app's only interface to Firebase. A refusal is a `CodedError`; an unreachable or unresponsive
  * server is a `ConnectionError`. A document that does not exist is null.
  */
 export type Backend = {

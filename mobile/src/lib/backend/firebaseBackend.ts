@@ -4,8 +4,11 @@ import {
   type ApiResponse,
   apiSchemas,
   CatalogSchema,
+  type Esim,
   EsimSchema,
+  type NotificationEvent,
   NotificationEventSchema,
+  type Purchase,
   type PurchaseKey,
   PurchaseSchema,
   SECOND_MS,
@@ -24,6 +27,7 @@ import {
 import { type Functions, httpsCallable } from 'firebase/functions';
 import * as v from 'valibot';
 
+import { createTaskQueue } from '../createTaskQueue';
 import type { Backend, Observer, Unsubscribe } from './backend';
 import { createDocumentSource, createQuerySource, type Source } from './firestoreSources';
 import { runRequest } from './runRequest';
@@ -39,7 +43,7 @@ const PURCHASE_COLLECTIONS = { order: 'orders', topUp: 'topUps' };
 
 export function createFirebaseBackend({ auth, firestore, functions }: FirebaseClients): Backend {
   const session = createSession(auth);
-  let lastRedemption: Promise<unknown> = Promise.resolve();
+  const enqueueRedemption = createTaskQueue();
 
   function runSignedIn<Result>(
     request: (uid: string) => Promise<Result>,
@@ -83,22 +87,18 @@ export function createFirebaseBackend({ auth, firestore, functions }: FirebaseCl
 
   const queryByEsim = (path: string, esimId: string): Query =>
     query(collection(firestore, path), where('esimId', '==', esimId));
-  const getEsimSource = (esimId: string) =>
+  const getEsimSource = (esimId: string): Source<Esim | null> =>
     createDocumentSource(doc(firestore, 'esims', esimId), EsimSchema);
-  const getPurchaseSource = ({ kind, id }: PurchaseKey) =>
+  const getPurchaseSource = ({ kind, id }: PurchaseKey): Source<Purchase | null> =>
     createDocumentSource(doc(firestore, PURCHASE_COLLECTIONS[kind], id), PurchaseSchema);
-  const getEventsSource = (esimId: string) =>
+  const getEventsSource = (esimId: string): Source<NotificationEvent[]> =>
     createQuerySource(queryByEsim('notificationEvents', esimId), NotificationEventSchema);
 
   return {
     signIn,
     callFunction,
     // In parallel, a later sign-in could carry older claims than an earlier one.
-    redeemToken(accessToken) {
-      const redemption = lastRedemption.then(() => redeemAndSignIn(accessToken));
-      lastRedemption = redemption.catch(() => undefined);
-      return redemption;
-    },
+    redeemToken: (accessToken) => enqueueRedemption(() => redeemAndSignIn(accessToken)),
     // The catalog is public, so browsing works when the sign-up is refused.
     fetchCatalog: () =>
       runRequest(

@@ -1,6 +1,7 @@
 import { type ApiResponse, CodedError } from '@farhop/core';
 import { create } from 'zustand';
 
+import { createTaskQueue } from '../createTaskQueue';
 import { getPendingPurchases, removePendingPurchase } from '../payments/pendingPurchases';
 import { preferences } from '../preferences';
 import type { Services } from '../services';
@@ -12,15 +13,9 @@ type Redemption = ApiResponse<'redeemToken'>;
 /** Counts refused tokens of orders without an eSIM. The server deletes an order that stays unpaid. */
 export const useRefusedOrderCount = create<number>(() => 0);
 
-let lastGrantTask: Promise<unknown> = Promise.resolve();
+/** Serializes changes to grants, so that the refusal of an old token cannot undo a new link. */
+const enqueueGrantTask = createTaskQueue();
 const pendingRestorations = new Map<string, Promise<void>>();
-
-/** Runs tasks one at a time, so that the refusal of an old token cannot undo a new link. */
-function enqueueGrantTask<Result>(task: () => Promise<Result>): Promise<Result> {
-  const result = lastGrantTask.then(task);
-  lastGrantTask = result.catch(() => undefined);
-  return result;
-}
 
 async function handleRefusal(services: Services, esimId: string): Promise<void> {
   const wasLinked = findLinkedEsim(getLinkedEsims(), esimId) !== undefined;

@@ -90,7 +90,7 @@ function listOtherEsims(esimId: string): LinkedEsim[] {
   return getLinkedEsims().filter((linkedEsim) => linkedEsim.esimId !== esimId);
 }
 
-/** The one way in for eSIM data from any source: updates the query cache, storage and the widgets. */
+/** Stores eSIM data from any source: updates the query cache, storage and the widgets. */
 export async function saveEsimSnapshot(services: Services, esim: Esim): Promise<void> {
   const grant = await readGrant(services.secureStorage, esim.id);
   const storedEsim = findLinkedEsim(getLinkedEsims(), esim.id)?.snapshot?.esim;

@@ -2,7 +2,7 @@ import { SECOND_MS } from '@farhop/core';
 
 import type { CrashReporter } from '../services';
 
-/** React Native's handler ends the process after a fatal error, so the report needs time to leave. */
+/** React Native's handler ends the process after a fatal error, so the report needs time to be sent. */
 const FATAL_ERROR_DELAY_MS = 2 * SECOND_MS;
 
 export function registerGlobalErrorHandler(crashReporter: CrashReporter): void {

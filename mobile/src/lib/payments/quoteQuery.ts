@@ -1,5 +1,5 @@
 import { type ApiRequest, MINUTE_MS, type Quote, QUOTE_LIFETIME_MS } from '@farhop/core';
-import { queryOptions } from '@tanstack/react-query';
+import type { UseQueryOptions } from '@tanstack/react-query';
 
 import { CATALOG_QUERY_KEY } from '../catalog';
 import { requestAsHolder } from '../esims/esimAccess';
@@ -33,12 +33,15 @@ async function fetchQuote(services: Services, request: QuoteRequest): Promise<Qu
 }
 
 /** The request is the cache key, so a late reply never replaces the quote of a newer request. */
-export function createQuoteQuery(services: Services, request: QuoteRequest) {
-  return queryOptions({
+export function createQuoteQuery(
+  services: Services,
+  request: QuoteRequest,
+): UseQueryOptions<Quote> {
+  return {
     queryKey: ['quote', request],
     queryFn: () => fetchQuote(services, request),
     staleTime: QUOTE_STALE_TIME_MS,
-  });
+  };
 }
 
 /** Marks every quote as stale. The next payment attempt then takes a new one. */
