@@ -27,12 +27,14 @@ export function createAppConfig(settings: BuildSettings): ExpoConfig {
     icon: resolveIconPath('app'),
     ios: {
       bundleIdentifier: settings.iosBundleId,
+      buildNumber: settings.buildNumber?.toString(),
       appleTeamId: settings.appleTeamId,
       associatedDomains: [`applinks:${webHost}`],
       config: { usesNonExemptEncryption: false },
     },
     android: {
       package: settings.androidPackage,
+      versionCode: settings.buildNumber,
       adaptiveIcon: {
         foregroundImage: resolveIconPath('adaptive-foreground'),
         monochromeImage: resolveIconPath('adaptive-foreground'),

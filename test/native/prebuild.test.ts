@@ -26,6 +26,7 @@ const SETTINGS = {
   IOS_BUNDLE_ID: 'example.farhop.ios',
   ANDROID_PACKAGE: 'example.farhop.android',
   APPLE_TEAM_ID: 'ABCDE12345',
+  BUILD_NUMBER: '42',
 };
 
 /** Resizing the full-size icons takes 40 % of a prebuild's time, and no test reads the result. */
@@ -122,6 +123,17 @@ describe('the generated Xcode project', () => {
     expect(appGroups).toEqual(Array(4).fill(['group.example.farhop.ios']));
   });
 
+  it('gives the app and its three extensions the build number', () => {
+    const { Farhop, ...extensionNumbers } = mapTargets((target) =>
+      String(getBuildSettings(target).CURRENT_PROJECT_VERSION),
+    );
+
+    expect(readProjectFile('ios/Farhop/Info.plist')).toMatch(
+      /CFBundleVersion<\/key>\s*<string>42</,
+    );
+    expect(Object.values(extensionNumbers)).toEqual(['42', '42', '42']);
+  });
+
   it('associates the web origin', () => {
     expect(readProjectFile('ios/Farhop/Farhop.entitlements')).toContain(
       'applinks:shop.farhop.example',
@@ -149,6 +161,10 @@ describe('the generated Xcode project', () => {
 });
 
 describe('the generated Android project', () => {
+  it('has the build number as its versionCode', () => {
+    expect(readProjectFile('android/app/build.gradle')).toContain('versionCode 42');
+  });
+
   it('has a receiver for each widget size', async () => {
     const { application } = await readManifest();
 
