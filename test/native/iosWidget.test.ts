@@ -68,6 +68,14 @@ describe('the iOS widget in the runtime of its extension', () => {
     },
   );
 
+  it('has no text under 12 points in the small circles', () => {
+    const textNodes = listNodes(renderFamily(props, 'systemSmall', 'circles')).filter(
+      (node) => node.type === 'TextView',
+    );
+
+    expect(Math.min(...textNodes.map((node) => findModifier(node, 'font')?.size ?? 0))).toBe(12);
+  });
+
   it('shows route, data and days on the lock screen', () => {
     expect(listTexts(renderFamily(props, 'accessoryRectangular'))).toEqual([
       'Portugal – Italy',

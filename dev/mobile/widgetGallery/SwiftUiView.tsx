@@ -85,7 +85,7 @@ function Text({ node }: Props): ReactElement {
     WebkitLineClamp: lineLimit,
   };
   return (
-    <div className={lineLimit === 1 ? 'line' : 'lines'} style={style}>
+    <div dir="auto" className={lineLimit === 1 ? 'line' : 'lines'} style={style}>
       {node.text ?? SYMBOLS[node.systemName ?? '']}
     </div>
   );

@@ -53,10 +53,15 @@ export function OverlapWidget({ style, children }: ContainerProps): ReactElement
 }
 
 export function TextWidget({ text, maxLines, style = {} }: TextWidgetProps): ReactElement {
-  const { color, fontSize, textAlign, fontFamily = 'Inter_400Regular' } = style;
+  const systemFontFamily = style.fontWeight === '700' ? 'Inter_700Bold' : 'Inter_400Regular';
+  const { color, fontSize, textAlign, fontFamily = systemFontFamily } = style;
   const textStyle = { color, fontSize, textAlign, fontFamily, WebkitLineClamp: maxLines };
   return (
-    <div className={maxLines === 1 ? 'line' : 'lines'} style={{ ...convertBox(), ...textStyle }}>
+    <div
+      dir="auto"
+      className={maxLines === 1 ? 'line' : 'lines'}
+      style={{ ...convertBox(), ...textStyle }}
+    >
       {text}
     </div>
   );

@@ -2,6 +2,7 @@ import {
   buildWidgetTimeline,
   DAY_MS,
   loadLocalizer,
+  type Localizer,
   type WidgetEntry,
   type WidgetEsim,
 } from '@farhop/core';
@@ -26,8 +27,12 @@ type SampleEntries = { active: WidgetEntry } & Record<string, WidgetEntry>;
 
 export async function buildSampleEntries(): Promise<SampleEntries> {
   const localizer = await loadLocalizer({ language: 'en', countryCode: 'IE' });
-  const buildEntry = (changes: Partial<WidgetEsim>): WidgetEntry =>
-    buildWidgetTimeline({ ...ACTIVE_ESIM, ...changes }, localizer, NOW)[0];
+  const greek = await loadLocalizer({ language: 'el', countryCode: 'GR' });
+  const hebrew = await loadLocalizer({ language: 'he', countryCode: 'IL' });
+  const buildEntry = (
+    changes: Partial<WidgetEsim>,
+    entryLocalizer: Localizer = localizer,
+  ): WidgetEntry => buildWidgetTimeline({ ...ACTIVE_ESIM, ...changes }, entryLocalizer, NOW)[0];
 
   return {
     active: buildEntry({}),
@@ -48,7 +53,8 @@ export async function buildSampleEntries(): Promise<SampleEntries> {
       days: 90,
       expiresAt: NOW + 88 * DAY_MS,
     }),
-    rightToLeft: { ...buildEntry({}), isRightToLeft: true },
+    longCaptions: buildEntry({ totalMb: 100_000 }, greek),
+    rightToLeft: buildEntry({}, hebrew),
     noEsim: buildWidgetTimeline(null, localizer, NOW)[0],
   };
 }

@@ -19,18 +19,14 @@ function LabelledBar({ context, meter, note }: BarProps): ReactElement {
   return (
     <WidgetColumn context={context} style={{ flexGap: 3 }}>
       <WidgetRow context={context} style={{ width: contentWidth, flexGap: 4 }}>
-        <WidgetText
-          context={context}
-          text={isSmall ? meter.figure : meter.label}
-          size={17}
-          isFlexible={!isSmall}
-        />
+        <WidgetText context={context} text={isSmall ? meter.figure : meter.label} size={17} />
         <WidgetText
           context={context}
           text={isSmall ? meter.caption : note}
           size={12}
           isCaption
-          isFlexible={isSmall}
+          isFlexible
+          isEndAligned={!isSmall}
         />
       </WidgetRow>
       <SvgWidget

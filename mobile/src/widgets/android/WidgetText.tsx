@@ -15,6 +15,8 @@ type Props = {
   maxLineCount?: number;
   /** Takes the free width of a row, and is truncated before its siblings are. */
   isFlexible?: boolean;
+  /** Applies only with `isFlexible`. */
+  isEndAligned?: boolean;
 };
 
 export default function WidgetText({
@@ -25,6 +27,7 @@ export default function WidgetText({
   isCaption = false,
   maxLineCount = 1,
   isFlexible = false,
+  isEndAligned = false,
 }: Props): ReactElement {
   const { isRightToLeft, hasBrandFont } = context.entry;
   const element = (
@@ -44,6 +47,6 @@ export default function WidgetText({
     />
   );
   if (!isFlexible) return element;
-  const alignItems = isRightToLeft ? 'flex-end' : 'flex-start';
+  const alignItems = isRightToLeft !== isEndAligned ? 'flex-end' : 'flex-start';
   return <FlexWidget style={{ flex: 1, width: 0, alignItems }}>{element}</FlexWidget>;
 }

@@ -49,6 +49,7 @@ export function EsimWidget(
   }
 
   const GAUGE_DIAMETER = 58;
+  const MAX_INNER_CAPTION_LENGTH = 9;
   const { entry, flagUris, palettes, isMirrored } = props;
   const isSmall = environment.widgetFamily === 'systemSmall';
   const isLockScreen = environment.widgetFamily === 'accessoryRectangular';
@@ -131,28 +132,40 @@ export function EsimWidget(
     return renderColumn(3, [renderRow(4, labels, 'firstTextBaseline'), renderBar(meter)]);
   }
 
-  // A Gauge's own labels render nothing in expo-widgets, so the text is an overlay.
-  function renderRing(meter: WidgetMeter): ReactElement {
-    const diameter = isSmall ? GAUGE_DIAMETER : 86;
-    const ringModifiers = [
+  // A Gauge's own labels render nothing in expo-widgets, so `labels` is an overlay.
+  function renderGauge(meter: WidgetMeter, diameter: number, labels: ReactElement[]): ReactElement {
+    const gaugeModifiers = [
       gaugeStyle('circularCapacity'),
       tint(palette[meter.tone]),
       scaleEffect(diameter / GAUGE_DIAMETER),
     ];
     return (
       <ZStack modifiers={[frame({ width: diameter, height: diameter })]}>
-        <Gauge value={meter.fraction} modifiers={ringModifiers} />
-        <VStack spacing={-2} modifiers={[frame({ width: diameter * 0.68 })]}>
-          {renderText(meter.figure, isSmall ? 16 : 22, 'bold', 'neutral')}
-          {renderText(
-            isSmall ? meter.shortCaption : meter.caption,
-            isSmall ? 10 : 12,
-            'regular',
-            'muted',
-          )}
+        <Gauge value={meter.fraction} modifiers={gaugeModifiers} />
+        <VStack spacing={-2} modifiers={[frame({ width: diameter * 0.72 })]}>
+          {labels}
         </VStack>
       </ZStack>
     );
+  }
+
+  // A small ring is too narrow for a caption of 12 points, which goes below it.
+  function renderSmallRing(meter: WidgetMeter): ReactElement {
+    return (
+      <VStack spacing={2} modifiers={[frame({ width: GAUGE_DIAMETER })]}>
+        {renderGauge(meter, 54, [renderText(meter.figure, 17, 'bold', 'neutral')])}
+        {renderText(meter.shortCaption, 12, 'regular', 'muted')}
+      </VStack>
+    );
+  }
+
+  function renderLargeRing(meter: WidgetMeter): ReactElement {
+    const caption =
+      meter.caption.length <= MAX_INNER_CAPTION_LENGTH ? meter.caption : meter.shortCaption;
+    return renderGauge(meter, 86, [
+      renderText(meter.figure, 22, 'bold', 'neutral'),
+      renderText(caption, 12, 'regular', 'muted'),
+    ]);
   }
 
   const arrow = (
@@ -202,8 +215,8 @@ export function EsimWidget(
 
   function renderCircles({ data, days, updatedLabel }: WidgetUsage): ReactElement {
     if (isSmall) {
-      const rings = renderRow(0, [renderRing(data), spacer, renderRing(days)]);
-      return renderColumn(3, [flags, statusOrTitle, spacer, rings]);
+      const rings = renderRow(0, [renderSmallRing(data), spacer, renderSmallRing(days)]);
+      return renderColumn(0, [renderColumn(3, [flags, statusOrTitle]), spacer, rings]);
     }
     const title = renderText(entry.title, 15, 'bold', 'neutral', 2);
     const summary = renderColumn(4, [
@@ -212,7 +225,8 @@ export function EsimWidget(
       status,
       renderText(updatedLabel, 12, 'regular', 'muted', 2),
     ]);
-    return renderRow(0, [summary, spacer, renderRow(10, [renderRing(data), renderRing(days)])]);
+    const rings = renderRow(8, [renderLargeRing(data), renderLargeRing(days)]);
+    return renderRow(4, [summary, spacer, rings]);
   }
 
   function renderContent(): ReactElement {
