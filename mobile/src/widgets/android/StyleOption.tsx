@@ -14,17 +14,21 @@ import EsimWidget from './EsimWidget';
 type Props = {
   entry: WidgetEntry;
   widgetStyle: WidgetStyle;
+  /** The width on the home screen, which decides the layout. */
+  widgetWidth: number;
   isSelected: boolean;
   onSelect: () => void;
 };
 
 const PREVIEW_HEIGHT = 158;
-const MAX_PREVIEW_WIDTH = 360;
+/** `widgetWidth` is 0 until the launcher has reported a size. */
+const MIN_PREVIEW_WIDTH = 158;
 const BORDER_WIDTH = 2;
 
 export default function StyleOption({
   entry,
   widgetStyle,
+  widgetWidth,
   isSelected,
   onSelect,
 }: Props): ReactElement {
@@ -52,7 +56,7 @@ export default function StyleOption({
       <View aria-hidden style={styles.preview}>
         <WidgetPreview
           renderWidget={renderPreview}
-          width={Math.floor(Math.min(availableWidth, MAX_PREVIEW_WIDTH))}
+          width={Math.floor(Math.min(availableWidth, Math.max(widgetWidth, MIN_PREVIEW_WIDTH)))}
           height={PREVIEW_HEIGHT}
         />
       </View>

@@ -2,25 +2,27 @@ import type { Localizer, WidgetEntry, WidgetStyle } from '@farhop/core';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { BackHandler } from 'react-native';
 import type { WidgetConfigurationScreenProps } from 'react-native-android-widget';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import LanguageRoot from '../../components/common/LanguageRoot';
 import { loadFonts } from '../../theme';
-import { loadCurrentEntry, loadWidget, loadWidgetLocalizer } from './loadWidget';
+import { loadPreviewEntry } from './loadPreviewEntry';
+import { loadWidget, loadWidgetLocalizer } from './loadWidget';
 import { readWidgetStyle, writeWidgetStyle } from './widgetStorage';
 import WidgetStyleForm from './WidgetStyleForm';
 
 type FormState = { localizer: Localizer; entry: WidgetEntry; widgetStyle: WidgetStyle };
 
 async function loadFormState(widgetId: number): Promise<FormState> {
-  const [localizer, entry, widgetStyle] = await Promise.all([
-    loadWidgetLocalizer(),
-    loadCurrentEntry(),
+  const localizer = await loadWidgetLocalizer();
+  const [entry, widgetStyle] = await Promise.all([
+    loadPreviewEntry(localizer),
     readWidgetStyle(widgetId),
+    loadFonts(localizer.locale.language),
   ]);
-  await loadFonts(localizer.locale.language);
   return { localizer, entry, widgetStyle };
 }
 
@@ -35,6 +37,15 @@ export default function WidgetConfigurationScreen({
   useEffect(() => {
     loadFormState(widgetInfo.widgetId).then(setFormState, () => setResult('cancel'));
   }, [widgetInfo.widgetId, setResult]);
+
+  // Both activities share one JavaScript runtime, so the app's navigator would consume the press.
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setResult('cancel');
+      return true;
+    });
+    return () => subscription.remove();
+  }, [setResult]);
 
   async function saveStyle(widgetStyle: WidgetStyle): Promise<void> {
     await writeWidgetStyle(widgetInfo.widgetId, widgetStyle);
@@ -51,6 +62,7 @@ export default function WidgetConfigurationScreen({
             <LanguageRoot language={formState.localizer.locale.language}>
               <WidgetStyleForm
                 entry={formState.entry}
+                widgetWidth={widgetInfo.width}
                 initialStyle={formState.widgetStyle}
                 onSave={saveStyle}
                 onCancel={() => setResult('cancel')}

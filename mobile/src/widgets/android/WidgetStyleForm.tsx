@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '../../components/common/Button';
 import CloseButton from '../../components/common/CloseButton';
+import Notice from '../../components/common/Notice';
 import Screen from '../../components/common/Screen';
 import StyleOption from './StyleOption';
 
 type Props = {
   entry: WidgetEntry;
+  widgetWidth: number;
   initialStyle: WidgetStyle;
   onSave: (widgetStyle: WidgetStyle) => Promise<void>;
   onCancel: () => void;
@@ -16,6 +18,7 @@ type Props = {
 
 export default function WidgetStyleForm({
   entry,
+  widgetWidth,
   initialStyle,
   onSave,
   onCancel,
@@ -36,11 +39,13 @@ export default function WidgetStyleForm({
         <Button label={t(hasSaveFailed ? 'common.retry' : 'common.done')} onPress={saveStyle} />
       }
     >
+      {hasSaveFailed && <Notice title={t('failures.unexpected')} />}
       {WIDGET_STYLES.map((widgetStyle) => (
         <StyleOption
           key={widgetStyle}
           entry={entry}
           widgetStyle={widgetStyle}
+          widgetWidth={widgetWidth}
           isSelected={widgetStyle === selectedStyle}
           onSelect={() => setSelectedStyle(widgetStyle)}
         />
