@@ -6,7 +6,7 @@ import {
   getEsimStatus,
   hasEsimEnded,
 } from '../esim/status';
-import { getTypeface, type Localizer } from '../i18n';
+import { getTextDirection, getTypeface, type Localizer } from '../i18n';
 import type { WidgetEntry, WidgetEsim, WidgetMeter, WidgetTone } from './widgetEntry';
 
 type Status = Pick<WidgetEntry, 'status' | 'statusTone' | 'isStatusProminent'>;
@@ -18,11 +18,10 @@ const DATA_TONES: Record<DataLevel, WidgetTone> = {
 };
 
 function describeScript({
-  i18n,
   locale,
 }: Localizer): Pick<WidgetEntry, 'isRightToLeft' | 'hasBrandFont'> {
   return {
-    isRightToLeft: i18n.dir() === 'rtl',
+    isRightToLeft: getTextDirection(locale.language) === 'rtl',
     hasBrandFont: getTypeface(locale.language) === 'urbanist',
   };
 }
@@ -85,12 +84,20 @@ export function buildEmptyWidgetEntry(localizer: Localizer, startsAt: number): W
   };
 }
 
+/** The date is included because an entry stays on screen for hours or days. */
+export function formatUpdatedLabel(esim: WidgetEsim, { t, formatter }: Localizer): string {
+  return t('widgets.updated', {
+    time: formatter.formatDateTime(esim.measuredAt ?? esim.updatedAt),
+  });
+}
+
 export function buildWidgetEntry(
   esim: WidgetEsim,
   localizer: Localizer,
   startsAt: number,
+  updatedLabel: string,
 ): WidgetEntry {
-  const { t, formatter } = localizer;
+  const { formatter } = localizer;
   const title = formatter.formatRouteTitle(esim.stops);
   const status = describeStatus(esim, localizer, startsAt);
   const data = buildDataMeter(esim, localizer, startsAt);
@@ -98,8 +105,6 @@ export function buildWidgetEntry(
   const countryCodes = esim.stops
     .filter((_stop, stopIndex) => stopIndex === 0 || stopIndex === esim.stops.length - 1)
     .map((stop) => stop.countryCode);
-  // The date is included because an entry stays on screen for hours or days.
-  const updatedTime = formatter.formatDateTime(esim.measuredAt ?? esim.updatedAt);
 
   return {
     startsAt,
@@ -108,6 +113,6 @@ export function buildWidgetEntry(
     title,
     ...status,
     accessibilityLabel: formatter.formatList([title, status.status, data.label, days.label]),
-    usage: { countryCodes, data, days, updatedLabel: t('widgets.updated', { time: updatedTime }) },
+    usage: { countryCodes, data, days, updatedLabel },
   };
 }

@@ -79,10 +79,10 @@ describe('buildWidgetTimeline', () => {
     expect(JSON.stringify(buildTimeline())).not.toMatch(/K2-7QX4|LPA:|8944000|null/);
   });
 
-  it('marks the entries of a right-to-left language', () => {
-    const i18n = localizer.i18n.cloneInstance({ lng: 'ar', initAsync: false });
+  it('marks the entries of a right-to-left language', async () => {
+    const arabic = await loadLocalizer({ language: 'ar', countryCode: 'AE' });
 
-    const [entry] = buildWidgetTimeline(createTestEsim(), { ...localizer, i18n }, TEST_NOW);
+    const [entry] = buildWidgetTimeline(createTestEsim(), arabic, TEST_NOW);
 
     expect(entry.isRightToLeft).toBe(true);
   });

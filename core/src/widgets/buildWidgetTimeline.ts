@@ -1,7 +1,7 @@
 import { calculateRemainingDays, hasEsimEnded } from '../esim/status';
 import type { Localizer } from '../i18n';
 import { DAY_MS } from '../units';
-import { buildEmptyWidgetEntry, buildWidgetEntry } from './buildWidgetEntry';
+import { buildEmptyWidgetEntry, buildWidgetEntry, formatUpdatedLabel } from './buildWidgetEntry';
 import type { WidgetEntry, WidgetEsim, WidgetTimeline } from './widgetEntry';
 
 /** The times after `now` at which days left decreases. The last one is the expiry. */
@@ -22,10 +22,11 @@ export function buildWidgetTimeline(
   now: number,
 ): WidgetTimeline {
   if (esim === null) return [buildEmptyWidgetEntry(localizer, now)];
-  return [
-    buildWidgetEntry(esim, localizer, now),
-    ...listCountdownTimes(esim, now).map((time) => buildWidgetEntry(esim, localizer, time)),
-  ];
+  // Formatted once, because each formatted date constructs an `Intl.DateTimeFormat`.
+  const updatedLabel = formatUpdatedLabel(esim, localizer);
+  const buildEntry = (startsAt: number): WidgetEntry =>
+    buildWidgetEntry(esim, localizer, startsAt, updatedLabel);
+  return [buildEntry(now), ...listCountdownTimes(esim, now).map(buildEntry)];
 }
 
 export function findCurrentWidgetEntry(timeline: WidgetTimeline, now: number): WidgetEntry {
