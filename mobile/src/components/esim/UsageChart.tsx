@@ -1,13 +1,12 @@
 import type { UsageDay } from '@farhop/core';
 import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useLocalizer } from '../../hooks/useLocalizer';
 import { createUseStyles, radii } from '../../theme';
-import AppText from '../common/AppText';
 import BottomSheet from '../common/BottomSheet';
-import Row from '../common/Row';
 import Touchable from '../common/Touchable';
+import UsageList from './UsageList';
 
 const MAX_BAR_COUNT = 14;
 const BAR_WIDTH = 7;
@@ -17,7 +16,7 @@ type Props = { days: UsageDay[] };
 
 /** One bar a day. A long trip shows the days up to today; the sheet lists all of them. */
 export default function UsageChart({ days }: Props): ReactElement {
-  const { t, formatter } = useLocalizer();
+  const { t } = useTranslation();
   const styles = useStyles();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
@@ -52,21 +51,7 @@ export default function UsageChart({ days }: Props): ReactElement {
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
       >
-        {startedDays.reverse().map(({ startsAt, usedMb }) => (
-          <Row key={startsAt} accessible gap="md">
-            <AppText color="mutedText" style={styles.date}>
-              {formatter.formatDate(startsAt)}
-            </AppText>
-            <View style={styles.track}>
-              <View style={[styles.rowBar, { width: `${(usedMb / maxUsedMb) * 100}%` }]} />
-            </View>
-            <View style={styles.amount}>
-              <AppText variant="label">
-                {t('common.gb', { amount: formatter.formatGb(usedMb) })}
-              </AppText>
-            </View>
-          </Row>
-        ))}
+        <UsageList days={startedDays} maxUsedMb={maxUsedMb} />
       </BottomSheet>
     </>
   );
@@ -84,8 +69,4 @@ const useStyles = createUseStyles((colors) => ({
   },
   bar: { flex: 1, maxWidth: BAR_WIDTH, borderRadius: radii.pill, backgroundColor: colors.text },
   futureBar: { backgroundColor: colors.border },
-  date: { minWidth: 56 },
-  track: { flex: 1, borderRadius: radii.pill, backgroundColor: colors.fill },
-  rowBar: { height: BAR_WIDTH, borderRadius: radii.pill, backgroundColor: colors.text },
-  amount: { minWidth: 56, alignItems: 'flex-end' },
 }));
