@@ -42,6 +42,19 @@ describe('the list', () => {
     expect(await findButton('Notifications')).toBeOnTheScreen();
   });
 
+  it('marks only the events that arrived since it was last open', async () => {
+    const liveEsim = writeServerEsim(services, activeEsim);
+    await launchWithEsim();
+    await pressButtons('Notifications, some unread', 'Back');
+    jest.spyOn(Date, 'now').mockReturnValue(TEST_NOW + 1);
+    await changeEsim({ ...liveEsim, usedMb: 8000 });
+
+    await pressButtons(/^Notifications/);
+
+    expect(screen.getByText('Your eSIM is live')).toBeOnTheScreen();
+    expect(screen.getAllByRole('img', { name: 'New' })).toHaveLength(1);
+  });
+
   it('keeps its events for a launch without a connection', async () => {
     await launchWithEsim();
     await changeEsim(activeEsim);

@@ -10,6 +10,7 @@ import Screen from '../components/common/Screen';
 import AboutCard from '../components/notifications/AboutCard';
 import AlertSettings from '../components/notifications/AlertSettings';
 import EventRow from '../components/notifications/EventRow';
+import UnreadDot from '../components/notifications/UnreadDot';
 import { useServices } from '../context/ServicesContext';
 import { useEvents } from '../hooks/useEvents';
 import { useNow } from '../hooks/useNow';
@@ -43,13 +44,15 @@ export default function NotificationsScreen(): ReactElement {
         {events.map(({ event, esim }, eventIndex) => (
           <Fragment key={event.id}>
             {eventIndex > 0 && <Divider />}
-            <EventRow
-              event={event}
-              esim={esim}
-              now={now}
-              isUnread={event.createdAt > previouslyReadAt}
-              isNewestOfEsim={eventIndex === events.findIndex((item) => item.esim.id === esim.id)}
-            />
+            <View>
+              {event.createdAt > previouslyReadAt && <UnreadDot />}
+              <EventRow
+                event={event}
+                esim={esim}
+                now={now}
+                isNewestOfEsim={eventIndex === events.findIndex((item) => item.esim.id === esim.id)}
+              />
+            </View>
           </Fragment>
         ))}
       </View>

@@ -20,15 +20,9 @@ const ICONS: Record<NotificationKind, IconName> = {
   lastDay: 'hourglass-outline',
 };
 
-type Props = EsimEvent & { now: number; isUnread: boolean; isNewestOfEsim: boolean };
+type Props = EsimEvent & { now: number; isNewestOfEsim: boolean };
 
-export default function EventRow({
-  event,
-  esim,
-  now,
-  isUnread,
-  isNewestOfEsim,
-}: Props): ReactElement {
+export default function EventRow({ event, esim, now, isNewestOfEsim }: Props): ReactElement {
   const { t, formatter } = useLocalizer();
   const services = useServices();
   const navigation = useNavigation();
@@ -36,7 +30,7 @@ export default function EventRow({
   const rowProps = {
     icon: ICONS[event.kind],
     title: t(`alerts.title.${event.kind}`),
-    subtitle: (isUnread ? [t('notifications.new'), ...details] : details).join(' · '),
+    subtitle: details.join(' · '),
   };
 
   // A top-up re-arms the threshold, after which the event needs no action.

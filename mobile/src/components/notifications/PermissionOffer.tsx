@@ -17,7 +17,7 @@ export default function PermissionOffer(): ReactElement | null {
   return (
     <Card variant="filled">
       <InfoRow
-        icon="notifications-outline"
+        icon="speedometer-outline"
         title={t('notifications.offer')}
         accessory={
           <Button variant="dark" label={t('notifications.allow')} onPress={requestPermission} />

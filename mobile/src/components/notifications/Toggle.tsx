@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import Animated, { LinearTransition } from 'react-native-reanimated';
 
-import { createUseStyles, radii } from '../../theme';
+import { createUseStyles, durationsMs, radii } from '../../theme';
 import Touchable from '../common/Touchable';
 
 type Props = { label: string; isOn: boolean; onChange: (isOn: boolean) => void };
@@ -12,7 +13,7 @@ export default function Toggle({ label, isOn, onChange }: Props): ReactElement {
   return (
     <Touchable role="switch" aria-checked={isOn} label={label} onPress={() => onChange(!isOn)}>
       <View style={[styles.track, isOn && styles.onTrack]}>
-        <View style={styles.thumb} />
+        <Animated.View layout={LinearTransition.duration(durationsMs.short)} style={styles.thumb} />
       </View>
     </Touchable>
   );
