@@ -12,6 +12,7 @@ import { ConnectionError } from '../lib/backend/connectionError';
 import { preferences } from '../lib/preferences';
 
 const { DateTimeFormat } = Intl;
+const CARRIER_ERROR = new CodedError('carrierUnavailable', 'down');
 const activeEsim = createTestEsim({
   firstConnectedAt: TEST_NOW - DAY_MS,
   measuredAt: TEST_NOW - HOUR_MS,
@@ -66,6 +67,14 @@ it('offers no balance, QR code or top-up for a cancelled eSIM', async () => {
   await launchWith(createTestEsim({ cancelledAt: TEST_NOW }));
 
   expect(screen.queryByText(/GB left|QR code|Add data/)).toBeNull();
+});
+
+it('tells a companion that the eSIM is shared', async () => {
+  await linkTestEsim(services, activeEsim, 'companion');
+
+  await launchWith();
+
+  expect(await findButton('Manage eSIM, Shared with you')).toBeOnTheScreen();
 });
 
 it('shows the balance, the exact expiry and the time of measurement', async () => {
@@ -133,15 +142,24 @@ describe('a refresh', () => {
   });
 
   it('keeps the balance and names the cause when the carrier is down', async () => {
-    services.backend.functions.refreshUsage = jest
-      .fn()
-      .mockRejectedValue(new CodedError('carrierUnavailable', 'down'));
+    services.backend.functions.refreshUsage = jest.fn().mockRejectedValue(CARRIER_ERROR);
     await launchWith(activeEsim);
 
     await pressButtons(/^Refresh/);
 
     expect(await screen.findByText(/network partner isn’t answering/)).toBeOnTheScreen();
     expect(screen.getByText('6.4 GB left')).toBeOnTheScreen();
+  });
+
+  it('no longer blames the carrier once the phone is offline', async () => {
+    services.backend.functions.refreshUsage = jest.fn().mockRejectedValue(CARRIER_ERROR);
+    await launchWith(activeEsim);
+    await pressButtons(/^Refresh/);
+    await screen.findByText(/network partner/);
+
+    await actAsync(() => onlineManager.setOnline(false));
+
+    expect(screen.queryByText(/network partner/)).toBeNull();
   });
 
   it('that times out shows the offline state until the server answers again', async () => {
@@ -192,6 +210,14 @@ describe('the switcher', () => {
     await fireEventAsync.press(screen.getByRole('tab', { name: 'Honeymoon' }));
 
     expect(screen.getByRole('heading', { name: 'Honeymoon' })).toBeOnTheScreen();
+  });
+
+  it('starts with the tab of the eSIM that a widget opened', async () => {
+    await launchWith(japanEsim, activeEsim);
+
+    await actAsync(() => services.emitUrl(`farhop://my-esim/${japanEsim.id}`));
+
+    expect(screen.getAllByRole('tab')[0]).toHaveAccessibleName('Japan');
   });
 
   it('lists an ended eSIM as a past trip, and subscribes to it only once it is selected', async () => {

@@ -1,4 +1,4 @@
-import { getEsimStatus } from '@farhop/core';
+import { type AccessLevel, getEsimStatus } from '@farhop/core';
 import type { ReactElement } from 'react';
 
 import { useLocalizer } from '../../hooks/useLocalizer';
@@ -16,6 +16,7 @@ import StopGrid from './StopGrid';
 
 type Props = {
   snapshot: EsimSnapshot;
+  accessLevel: AccessLevel;
   now: number;
   currentCountryCode: string | null;
   usageRefresh: UsageRefresh;
@@ -23,6 +24,7 @@ type Props = {
 
 export default function EsimDetails({
   snapshot: { esim, fetchedAt },
+  accessLevel,
   now,
   currentCountryCode,
   usageRefresh,
@@ -42,14 +44,14 @@ export default function EsimDetails({
         <RefreshButton text={t('myEsim.offline', updated)} usageRefresh={usageRefresh} />
       )}
       <EsimHeading esim={esim} now={now} />
-      {error && <Notice tone="warning" title={describeFailure(t, error)} />}
+      {error && !isOffline && <Notice tone="warning" title={describeFailure(t, error)} />}
       <StatusNotice status={status} isOffline={isOffline} />
       {status !== 'cancelled' && <BalanceCard esim={esim} now={now} isOffline={isOffline} />}
       {status !== 'cancelled' && !isOffline && (
         <RefreshButton text={ageText} usageRefresh={usageRefresh} />
       )}
       <StopGrid stops={esim.stops} currentCountryCode={currentCountryCode} />
-      <EsimLinks esim={esim} now={now} />
+      <EsimLinks esim={esim} accessLevel={accessLevel} now={now} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { type Esim, hasEsimEnded } from '@farhop/core';
+import { type AccessLevel, type Esim, hasEsimEnded } from '@farhop/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,9 +8,9 @@ import InfoRow from '../common/InfoRow';
 
 const GUIDE_ICONS = { landing: 'airplane-outline', noConnection: 'help-buoy-outline' } as const;
 
-type Props = { esim: Esim; now: number };
+type Props = { esim: Esim; accessLevel: AccessLevel; now: number };
 
-export default function EsimLinks({ esim, now }: Props): ReactElement {
+export default function EsimLinks({ esim, accessLevel, now }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const esimId = esim.id;
@@ -18,6 +18,11 @@ export default function EsimLinks({ esim, now }: Props): ReactElement {
     esim.firstConnectedAt === null
       ? (['landing', 'noConnection'] as const)
       : (['noConnection'] as const);
+
+  function getManageSubtitle(): string {
+    if (accessLevel === 'companion') return t('manage.companion.title');
+    return esim.cancelledAt === null ? t('myEsim.links.manage') : t('manage.receipts.title');
+  }
 
   return (
     <View>
@@ -42,7 +47,7 @@ export default function EsimLinks({ esim, now }: Props): ReactElement {
       <InfoRow
         icon="options-outline"
         title={t('manage.title')}
-        subtitle={t('myEsim.links.manage')}
+        subtitle={getManageSubtitle()}
         onPress={() => navigation.navigate('ManageEsim', { esimId })}
       />
     </View>

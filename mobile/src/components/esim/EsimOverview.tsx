@@ -26,7 +26,7 @@ const MAP_HEIGHT_RATIO = 0.15;
 type Props = { linkedEsim: LinkedEsim; now: number };
 
 export default function EsimOverview({
-  linkedEsim: { esimId, snapshot },
+  linkedEsim: { esimId, accessLevel, snapshot },
   now,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -73,6 +73,7 @@ export default function EsimOverview({
       {snapshot && (
         <EsimDetails
           snapshot={snapshot}
+          accessLevel={accessLevel}
           now={now}
           currentCountryCode={currentCountryCode}
           usageRefresh={usageRefresh}

@@ -19,12 +19,16 @@ export default function EsimSwitcher({ esims, selectedEsimId, now }: Props): Rea
   const { t } = useTranslation();
   const services = useServices();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  // A link, alert or widget can select an eSIM whose tab would be off screen, so that tab is first.
+  const [initialEsimId] = useState(selectedEsimId);
 
   const sortedEsims = sortEsimsByRelevance(esims, now);
   const pastEsims = sortedEsims.filter((esim) => hasEsimEnded(esim, now));
+  const currentEsims = sortedEsims.filter((esim) => !hasEsimEnded(esim, now));
   const tabEsims = [
     ...pastEsims.filter((esim) => esim.id === selectedEsimId),
-    ...sortedEsims.filter((esim) => !hasEsimEnded(esim, now)),
+    ...currentEsims.filter((esim) => esim.id === initialEsimId),
+    ...currentEsims.filter((esim) => esim.id !== initialEsimId),
   ];
 
   function selectPastTrip(esimId: string): void {

@@ -1,4 +1,4 @@
-import { DAY_MS, type Esim, forecastUsage } from '@farhop/core';
+import { DAY_MS, type Esim, forecastUsage, getDataLevel } from '@farhop/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -33,9 +33,10 @@ export default function ForecastRow({ esim, now, isOffline }: Props): ReactEleme
     runsOutAt - now < WEEKDAY_RANGE_MS
       ? formatter.formatWeekday(runsOutAt)
       : formatter.formatDate(runsOutAt);
+  const color = getDataLevel(esim) === 'critical' ? 'accent' : 'warning';
   return (
     <Row gap="md" isSpread>
-      <AppText variant="caption" color="warning" style={styles.text}>
+      <AppText variant="caption" color={color} style={styles.text}>
         {isSameLocalDay(formatter, runsOutAt, now)
           ? t('myEsim.forecast.runsOutToday')
           : t('myEsim.forecast.runsOut', { day })}
