@@ -42,11 +42,11 @@ async function renderManage(overrides: Partial<Esim> = {}, accessLevel: AccessLe
   return { services, esim, ...functions };
 }
 
-/** Presses each button in turn. A row's name continues with a comma and its subtitle. */
-
 async function expectText(text: string | RegExp) {
   expect(await screen.findByText(text)).toBeOnTheScreen();
 }
+
+afterEach(() => jest.useRealTimers());
 
 describe('order details', () => {
   it('shows the order number and the ICCID offline', async () => {
@@ -69,6 +69,7 @@ describe('order details', () => {
   });
 
   it('shows a refund that completes while the receipts are open', async () => {
+    jest.useFakeTimers();
     const { services } = await renderManage();
     const { orderId } = createTestEsim();
     services.backend.purchases.set(orderId, createTestOrder({ ...PAID, state: 'refunding' }));
@@ -76,8 +77,9 @@ describe('order details', () => {
     await expectText('Refund on its way');
 
     services.backend.purchases.set(orderId, createTestOrder({ ...PAID, state: 'refunded' }));
+    await act(() => jest.advanceTimersByTimeAsync(3000));
 
-    expect(await screen.findByText('Refunded', {}, { timeout: 15_000 })).toBeOnTheScreen();
+    await expectText('Refunded');
   });
 
   it('loads the receipts again after a failure', async () => {
@@ -231,13 +233,14 @@ describe('moving', () => {
     await expectText('Your new QR code is ready');
   });
 
-  it('says that the eSIM is unchanged when the carrier refuses', async () => {
+  it('says that the eSIM is unchanged and offers support when the carrier refuses', async () => {
     const { replaceProfile } = await renderManage();
     replaceProfile.mockRejectedValueOnce(new CodedError('conflict', 'Refused'));
 
     await pressButtons(/^Move to a new phone,/, 'Get a new QR code');
 
     await expectText(/^Your current eSIM is unchanged/);
+    await expectText('E-mail support');
   });
 
   it('offers support instead of a fourth move', async () => {

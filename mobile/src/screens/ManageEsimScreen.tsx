@@ -1,22 +1,14 @@
 import { findCancellationErrorCode } from '@farhop/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import BackButton from '../components/common/BackButton';
 import InfoRow from '../components/common/InfoRow';
 import Notice from '../components/common/Notice';
 import Screen from '../components/common/Screen';
 import BuyAgainRow from '../components/manage/BuyAgainRow';
-import CancelSheet from '../components/manage/CancelSheet';
-import MoveSheet from '../components/manage/MoveSheet';
-import NicknameSheet from '../components/manage/NicknameSheet';
 import OrderCard from '../components/manage/OrderCard';
-import ReceiptsSheet from '../components/manage/ReceiptsSheet';
-import RemoveSheet from '../components/manage/RemoveSheet';
 import RowGroup from '../components/manage/RowGroup';
-import ShareLinkSheet from '../components/manage/ShareLinkSheet';
 import SheetRow from '../components/manage/SheetRow';
-import SignOutSheet from '../components/manage/SignOutSheet';
 import { useEsimNickname } from '../hooks/useEsimNickname';
 import { useLinkedEsim } from '../hooks/useLinkedEsims';
 import { useLocalizer } from '../hooks/useLocalizer';
@@ -53,7 +45,7 @@ export default function ManageEsimScreen({
         />
       )}
       <OrderCard esim={esim} now={now} />
-      <View>
+      <RowGroup>
         {!isCancelled && (
           <InfoRow
             icon="qr-code-outline"
@@ -62,70 +54,28 @@ export default function ManageEsimScreen({
             onPress={() => navigation.navigate('Delivery', { esimId })}
           />
         )}
-        <SheetRow
-          icon="receipt-outline"
-          title={t('manage.receipts.title')}
-          subtitle={t('manage.receipts.subtitle')}
-          esim={esim}
-          sheet={ReceiptsSheet}
-        />
-        <SheetRow
-          icon="pricetag-outline"
-          title={t('manage.nickname.title')}
-          subtitle={nickname ?? t('manage.nickname.subtitle')}
-          esim={esim}
-          sheet={NicknameSheet}
-        />
-      </View>
+        <SheetRow sheetName="receipts" esim={esim} />
+        <SheetRow sheetName="nickname" esim={esim} subtitle={nickname} />
+      </RowGroup>
       <RowGroup title={t('manage.together')}>
-        {isBuyer && !isCancelled && (
-          <SheetRow
-            icon="share-outline"
-            title={t('manage.share.title')}
-            subtitle={t('manage.share.subtitle')}
-            esim={esim}
-            sheet={ShareLinkSheet}
-          />
-        )}
+        {isBuyer && !isCancelled && <SheetRow sheetName="share" esim={esim} />}
         <BuyAgainRow esim={esim} />
       </RowGroup>
       {isBuyer && (
         <RowGroup title={t('manage.phones')}>
-          {!isCancelled && (
-            <SheetRow
-              icon="swap-horizontal"
-              title={t('manage.move.title')}
-              subtitle={t('manage.move.subtitle')}
-              esim={esim}
-              sheet={MoveSheet}
-            />
-          )}
-          <SheetRow
-            icon="log-out-outline"
-            title={t('manage.signOut.title')}
-            subtitle={t('manage.signOut.subtitle')}
-            esim={esim}
-            sheet={SignOutSheet}
-          />
+          {!isCancelled && <SheetRow sheetName="move" esim={esim} />}
+          <SheetRow sheetName="signOut" esim={esim} />
         </RowGroup>
       )}
       <RowGroup>
         {isBuyer && (
           <SheetRow
-            icon="arrow-undo-outline"
-            title={t('manage.cancel.title')}
-            subtitle={isCancelled ? t('status.cancelled') : cancellationTerms}
+            sheetName="cancel"
             esim={esim}
-            sheet={CancelSheet}
+            subtitle={isCancelled ? t('status.cancelled') : cancellationTerms}
           />
         )}
-        <SheetRow
-          icon="trash-outline"
-          title={t('manage.remove.title')}
-          subtitle={t('manage.remove.subtitle')}
-          esim={esim}
-          sheet={RemoveSheet}
-        />
+        <SheetRow sheetName="remove" esim={esim} />
       </RowGroup>
     </Screen>
   );

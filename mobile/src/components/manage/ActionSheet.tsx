@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { describeFailure } from '../../lib/failures';
+import { describeFailure, hasErrorCode } from '../../lib/failures';
 import { spacing } from '../../theme';
 import BottomSheet from '../common/BottomSheet';
 import Button from '../common/Button';
 import Notice from '../common/Notice';
+import NeedsConnectionNotice from './NeedsConnectionNotice';
 
 type Props = {
   title: string;
@@ -16,8 +17,8 @@ type Props = {
   action: UseMutationResult<void, Error, void>;
   /** True for an action that needs no connection. */
   isLocal?: boolean;
-  /** Replaces the general notice for `action.error`. */
-  failure?: ReactNode;
+  /** For an action that the server keeps retrying after the error `carrierUnavailable`. */
+  retryingMessage?: string;
   /** Replaces the confirmation once the action has succeeded or is known to be refused. */
   outcome?: ReactNode;
   onClose: () => void;
@@ -31,7 +32,7 @@ export default function ActionSheet({
   confirmLabel,
   action,
   isLocal = false,
-  failure,
+  retryingMessage,
   outcome,
   onClose,
   children,
@@ -46,14 +47,19 @@ export default function ActionSheet({
   }
 
   function renderNotice(): ReactNode {
-    if (needsConnection)
+    if (needsConnection) return <NeedsConnectionNotice />;
+    if (!error) return null;
+    if (retryingMessage && hasErrorCode(error, 'carrierUnavailable')) {
       return (
-        <Notice tone="neutral" icon="cloud-offline-outline" title={t('manage.needsConnection')} />
+        <Notice
+          tone="warning"
+          icon="time"
+          title={t('manage.stillWorking')}
+          message={retryingMessage}
+        />
       );
-    return (
-      failure ||
-      (error && <Notice title={t('manage.failed')} message={describeFailure(t, error)} />)
-    );
+    }
+    return <Notice title={t('manage.failed')} message={describeFailure(t, error)} />;
   }
 
   return (

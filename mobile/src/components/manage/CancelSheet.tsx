@@ -10,7 +10,6 @@ import { cancelOrder } from '../../lib/esims/manageEsim';
 import { hasErrorCode } from '../../lib/failures';
 import { isRefund } from '../../lib/payments/paymentStatus';
 import InfoRow from '../common/InfoRow';
-import Notice from '../common/Notice';
 import ActionRefusal from './ActionRefusal';
 import ActionSheet from './ActionSheet';
 import ActionSuccess from './ActionSuccess';
@@ -55,16 +54,7 @@ export default function CancelSheet({ esim, onClose }: Props): ReactElement {
       title={t('manage.cancel.title')}
       confirmLabel={t('manage.cancel.confirm')}
       action={action}
-      failure={
-        hasErrorCode(action.error, 'carrierUnavailable') && (
-          <Notice
-            tone="warning"
-            icon="time"
-            title={t('manage.stillWorking')}
-            message={t('manage.cancel.pending')}
-          />
-        )
-      }
+      retryingMessage={t('manage.cancel.pending')}
       outcome={renderOutcome()}
       onClose={onClose}
     >

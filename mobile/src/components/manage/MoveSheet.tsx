@@ -9,7 +9,6 @@ import { useNow } from '../../hooks/useNow';
 import { replaceProfile } from '../../lib/esims/manageEsim';
 import { hasErrorCode } from '../../lib/failures';
 import InfoRow from '../common/InfoRow';
-import Notice from '../common/Notice';
 import ActionRefusal from './ActionRefusal';
 import ActionSheet from './ActionSheet';
 import ActionSuccess from './ActionSuccess';
@@ -42,25 +41,12 @@ export default function MoveSheet({ esim, onClose }: Props): ReactElement {
         />
       );
     }
-    return errorCode && <ActionRefusal esim={esim} reason={t(`failures.${errorCode}`)} />;
-  }
-
-  function renderFailure(): ReactNode {
-    if (hasErrorCode(action.error, 'carrierUnavailable')) {
+    if (hasErrorCode(action.error, 'conflict')) {
       return (
-        <Notice
-          tone="warning"
-          icon="time"
-          title={t('manage.stillWorking')}
-          message={t('manage.move.pending')}
-        />
+        <ActionRefusal esim={esim} reason={t('manage.failed')} message={t('manage.move.refused')} />
       );
     }
-    return (
-      hasErrorCode(action.error, 'conflict') && (
-        <Notice title={t('manage.failed')} message={t('manage.move.refused')} />
-      )
-    );
+    return errorCode && <ActionRefusal esim={esim} reason={t(`failures.${errorCode}`)} />;
   }
 
   return (
@@ -68,7 +54,7 @@ export default function MoveSheet({ esim, onClose }: Props): ReactElement {
       title={t('manage.move.title')}
       confirmLabel={t('manage.move.confirm')}
       action={action}
-      failure={renderFailure()}
+      retryingMessage={t('manage.move.pending')}
       outcome={renderOutcome()}
       onClose={onClose}
     >

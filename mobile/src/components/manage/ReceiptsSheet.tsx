@@ -11,6 +11,7 @@ import BottomSheet from '../common/BottomSheet';
 import Notice from '../common/Notice';
 import Skeleton from '../common/Skeleton';
 import SellerDetails from '../purchase/SellerDetails';
+import NeedsConnectionNotice from './NeedsConnectionNotice';
 import ReceiptCard from './ReceiptCard';
 
 const RECEIPT_HEIGHT = 220;
@@ -24,10 +25,7 @@ export default function ReceiptsSheet({ esim, onClose }: Props): ReactElement {
   function renderReceipts(): ReactNode {
     if (receipts)
       return receipts.map((purchase) => <ReceiptCard key={purchase.id} purchase={purchase} />);
-    if (isPaused)
-      return (
-        <Notice tone="neutral" icon="cloud-offline-outline" title={t('manage.needsConnection')} />
-      );
+    if (isPaused) return <NeedsConnectionNotice />;
     if (error) {
       return (
         <Notice
