@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import EmailField, { type EmailForm } from '../components/checkout/EmailField';
 import BackButton from '../components/common/BackButton';
@@ -17,7 +17,6 @@ import { useServices } from '../context/ServicesContext';
 import { useScrollToNotice } from '../hooks/useScrollToNotice';
 import { describeFailure, hasErrorCode } from '../lib/failures';
 import { preferences } from '../lib/preferences';
-import { spacing } from '../theme';
 
 export default function RecoverLinksScreen(): ReactElement {
   const { t } = useTranslation();
@@ -29,7 +28,7 @@ export default function RecoverLinksScreen(): ReactElement {
     mutationFn: async (email: string) =>
       (await loadBackend()).callFunction('requestOrderLinks', { email }),
   });
-  const scrollRef = useScrollToNotice(request.isSuccess);
+  const scrollRef = useScrollToNotice(request.error ?? request.isSuccess);
 
   function submitEmail(): void {
     if (request.isPending) return;
@@ -38,22 +37,6 @@ export default function RecoverLinksScreen(): ReactElement {
       request.mutate(email.trim());
     })();
   }
-
-  const sendButton = (
-    <View style={styles.footer}>
-      {request.error && (
-        <Notice
-          title={t('recover.notSent')}
-          message={
-            hasErrorCode(request.error, 'rateLimited')
-              ? t('recover.rateLimited')
-              : describeFailure(t, request.error)
-          }
-        />
-      )}
-      <Button label={t('orderLink.requestNew')} isBusy={request.isPending} onPress={submitEmail} />
-    </View>
-  );
 
   return (
     <Screen
@@ -68,10 +51,24 @@ export default function RecoverLinksScreen(): ReactElement {
             onPress={request.reset}
           />
         ) : (
-          sendButton
+          <Button
+            label={t('orderLink.requestNew')}
+            isBusy={request.isPending}
+            onPress={submitEmail}
+          />
         )
       }
     >
+      {request.error && (
+        <Notice
+          title={t('recover.notSent')}
+          message={
+            hasErrorCode(request.error, 'rateLimited')
+              ? t('recover.rateLimited')
+              : describeFailure(t, request.error)
+          }
+        />
+      )}
       {request.isSuccess && (
         <StatusMessage
           icon="mail-unread-outline"
@@ -92,5 +89,3 @@ export default function RecoverLinksScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ footer: { gap: spacing.md } });
