@@ -14,7 +14,7 @@ test('the guides work offline, from the eSIM’s state to the support e-mail', a
   await expect(page.getByText('Your eSIM is installed and has data')).toBeVisible();
 
   await context.setOffline(true);
-  await tapButtons(page, 'No connection?');
+  await tapButtons(page, /^No connection\?,/);
   await page.getByRole('radio', { name: 'Android' }).click();
 
   await expect(page.getByRole('heading', { name: /^Step/ })).toHaveCount(7);

@@ -62,6 +62,7 @@ export default function GuideScreen({
           <InfoRow
             icon="cellular-outline"
             title={t('guide.noConnection.title')}
+            subtitle={t('myEsim.links.noConnection')}
             onPress={() => navigation.push('Guide', { esimId, topic: 'noConnection' })}
           />
         )}

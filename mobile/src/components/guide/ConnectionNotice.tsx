@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { useNow } from '../../hooks/useNow';
+import { formatRecentTime } from '../../lib/esims/esimLabels';
 import type { EsimSnapshot } from '../../lib/esims/esimStorage';
 import Notice from '../common/Notice';
 
@@ -20,7 +21,7 @@ export default function ConnectionNotice({ snapshot: { esim, fetchedAt } }: Prop
     const message = t('guide.state.usable.message', {
       data: t('common.gbLeft', { amount: formatter.formatGb(calculateRemainingMb(esim)) }),
       days: t('common.daysLeft', { count: calculateRemainingDays(esim, now) }),
-      time: formatter.formatDateTime(fetchedAt),
+      time: formatRecentTime(formatter, fetchedAt, now),
     });
     return <Notice tone="success" title={t('guide.state.usable.title')} message={message} />;
   }
