@@ -1,5 +1,8 @@
+import { calculateSha256 } from '../../../backend/src/services/access/calculateSha256';
 import { DAY_MS } from '../../../core/src/units';
 import { tapButtons } from '../support/manageSteps';
+import { ESIM_FAILURE_SCENARIOS } from './esimFailureScenarios';
+import { MANAGE_SCENARIOS } from './manageScenarios';
 import { createPendingRecords, launchApp, openLink, setOnline } from './previewState';
 import type { Scenario } from './scenario';
 import {
@@ -76,36 +79,25 @@ const severalEsims: Scenario = async (context) => {
   await visit('past-trips', /^Expired/);
 };
 
-const MANAGE_SHEETS = [
-  { stateName: 'manage-receipts', rowName: /^Receipts/, visibleText: /^Paid on/ },
-  { stateName: 'manage-nickname', rowName: /^Nickname/, visibleText: 'Save' },
-  { stateName: 'manage-share', rowName: /^Share/, visibleText: 'Share a link' },
-  { stateName: 'manage-move', rowName: /^Move/, visibleText: 'Get a new QR code' },
-  { stateName: 'manage-sign-out', rowName: /^Sign out/, visibleText: 'Sign them out' },
-  { stateName: 'manage-remove', rowName: /^Remove/, visibleText: 'It only leaves this app' },
-];
-
-const managing: Scenario = async (context) => {
+const companion: Scenario = async (context) => {
   const { page, firestore, visit } = context;
-  const { esim, accessToken } = await seedEsim(context);
-  const cart = { stops: [{ countryCode: 'PT', networkIds: ['pt-nos'] }], dataGb: 5, days: 7 };
-  await launchApp(page, { cart }, `/esim#${accessToken}`);
+  const { esim, accessToken } = await seedEsim(context, {
+    countryCodes: ['GB', 'NL', 'DE', 'CZ', 'AT', 'BA', 'GR', 'AE'],
+  });
+  await updateEsim(firestore, esim.id, { ...createTripFields(9200), currentCountryCode: 'CZ' });
+  await firestore
+    .doc(`accessTokens/${calculateSha256(accessToken)}`)
+    .update({ accessLevel: 'companion' });
+  await launchApp(page, {}, `/esim#${accessToken}`);
+  await visit('my-esim-shared', 'Shared with you');
   await tapButtons(page, /^Manage eSIM/);
-  await visit('manage', 'Travelling together');
-
-  for (const { stateName, rowName, visibleText } of MANAGE_SHEETS) {
-    await tapButtons(page, rowName);
-    await visit(stateName, visibleText);
-    await tapButtons(page, 'Close');
-  }
-  await tapButtons(page, /^Buy another for/);
-  await visit('manage-replace-cart', 'Keep it');
-  await tapButtons(page, 'Close', /^Cancel for/);
-  await visit('manage-cancel', /^You get €/);
-  await updateEsim(firestore, esim.id, { isProfileInstalled: true, installedAt: Date.now() });
-  await visit('manage-cancel-refused', 'can’t be cancelled');
-  await updateEsim(firestore, esim.id, { cancelledAt: Date.now() });
-  await visit('manage-cancelled', 'Your eSIM is cancelled');
+  await visit('manage-shared', 'Only the buyer can');
 };
 
-export const ESIM_SCENARIOS = { lifecycle, severalEsims, managing };
+export const ESIM_SCENARIOS = {
+  lifecycle,
+  severalEsims,
+  companion,
+  ...MANAGE_SCENARIOS,
+  ...ESIM_FAILURE_SCENARIOS,
+};

@@ -1,6 +1,8 @@
 import type { Esim } from '@farhop/core';
 import type { Page } from '@playwright/test';
 
+type SeededEsim = { esim: Esim; accessToken: string };
+
 /** Starts the app at `path` with `records` in its storage, by storage key. */
 export async function launchApp(page: Page, records: Record<string, unknown> = {}, path = '/') {
   await page.addInitScript((entries) => {
@@ -10,13 +12,19 @@ export async function launchApp(page: Page, records: Record<string, unknown> = {
   await page.goto(path);
 }
 
+export function createGrantRecord({ esim, accessToken }: SeededEsim) {
+  return {
+    [`secure.grant.${esim.id}`]: { accessToken, orderId: esim.orderId, accessLevel: 'buyer' },
+  };
+}
+
 /** The records of a phone that was closed while it paid for `purchase`. */
 export function createPendingRecords(
-  { esim, accessToken }: { esim: Esim; accessToken: string },
+  { esim, accessToken }: SeededEsim,
   purchase = { kind: 'order', id: esim.orderId },
 ) {
   return {
-    [`secure.grant.${esim.id}`]: { accessToken, orderId: esim.orderId, accessLevel: 'buyer' },
+    ...createGrantRecord({ esim, accessToken }),
     pendingPurchases: { purchases: [{ ...purchase, esimId: esim.id }] },
   };
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Esim } from '@farhop/core';
+import type { ErrorCode, Esim } from '@farhop/core';
 import type { Page } from '@playwright/test';
 import type { Firestore } from 'firebase-admin/firestore';
 
@@ -131,4 +131,12 @@ export async function stubTopUpQuotes(page: Page) {
     };
     return route.fulfill({ json: { result } });
   });
+}
+
+/** Answers each call of the callable function `functionName` with the error `code`. */
+export async function stubRefusal(page: Page, functionName: string, code: ErrorCode) {
+  const error = { status: 'FAILED_PRECONDITION', message: code, details: { code } };
+  await page.route(`**/${functionName}`, (route) =>
+    route.fulfill({ status: 400, json: { error } }),
+  );
 }
