@@ -1,8 +1,7 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 
+import { DAY_MS } from '../../core/src/units';
 import { expect, runControlAction, test } from './support/fixtures';
-
-const DAY_MS = 86_400_000;
 
 const getButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
@@ -12,7 +11,14 @@ async function openEsim(page: Page, appLink: string) {
   await expect(getButton(page, 'Buy another eSIM')).toBeVisible();
 }
 
-test('check 8: the first attach makes the eSIM active, with a push and a bell dot', async ({
+/** Restarts the app. Its own files load, as on a phone, and `handleRequest` gets all other requests. */
+async function restartWithoutBackend(page: Page, handleRequest: (route: Route) => unknown) {
+  const appOrigin = new URL(page.url()).origin;
+  await page.route((url) => url.origin !== appOrigin, handleRequest);
+  await page.reload();
+}
+
+test('acceptance 8: the first attach makes the eSIM active, with a push and a bell dot', async ({
   page,
   buyEsim,
 }) => {
@@ -31,7 +37,7 @@ test('check 8: the first attach makes the eSIM active, with a push and a bell do
   await expect(getButton(page, 'Notifications, some unread')).toBeVisible();
 });
 
-test('check 9: 81 % and 90 % used give one event each, also after a refresh', async ({
+test('acceptance 9: 81 % and 90 % used give one event each, also after a refresh', async ({
   page,
   buyEsim,
 }) => {
@@ -61,20 +67,13 @@ test('check 9: 81 % and 90 % used give one event each, also after a refresh', as
   ]);
 });
 
-test('check 11: a cold start in airplane mode shows the snapshot, its time and the QR code', async ({
+test('acceptance 11: a cold start in airplane mode shows the snapshot, its time and the QR code', async ({
   page,
   buyEsim,
-  stack,
 }) => {
-  const { appLink } = await buyEsim();
-  await openEsim(page, appLink);
-  // A phone has the app's own files installed; every other address is unreachable.
-  await page.route(
-    (url) => url.origin !== stack.previewOrigin,
-    (route) => route.abort('internetdisconnected'),
-  );
+  await openEsim(page, (await buyEsim()).appLink);
 
-  await page.reload();
+  await restartWithoutBackend(page, (route) => route.abort('internetdisconnected'));
 
   await expect(page.getByText(/^Offline · updated \d\d:\d\d$/)).toBeVisible();
   await expect(page.getByText('5 GB left')).toBeVisible();
@@ -86,16 +85,10 @@ test('check 11: a cold start in airplane mode shows the snapshot, its time and t
 test('a connection that hangs shows the snapshot first and then the offline state', async ({
   page,
   buyEsim,
-  stack,
 }) => {
-  const { appLink } = await buyEsim();
-  await openEsim(page, appLink);
-  await page.route(
-    (url) => url.origin !== stack.previewOrigin,
-    () => undefined,
-  );
+  await openEsim(page, (await buyEsim()).appLink);
 
-  await page.reload();
+  await restartWithoutBackend(page, () => undefined);
 
   await expect(page.getByText('5 GB left')).toBeVisible();
   await expect(page.getByText(/^Offline · updated/)).toBeVisible();

@@ -1,15 +1,12 @@
 import type { Page } from '@playwright/test';
 
+import { openLink } from './scenarios/previewState';
 import { expect, runControlAction, test } from './support/fixtures';
 
 const getHeading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 const getInvalidLinkHeading = (page: Page) => getHeading(page, 'This link is no longer valid');
 
-function openUrlInRunningApp(page: Page, url: string) {
-  return page.evaluate((detail) => dispatchEvent(new CustomEvent('farhop:url', { detail })), url);
-}
-
-test('check 7: a link opens My eSIM on a fresh install, and a revoked one the invalid-link screen', async ({
+test('acceptance 7: a link opens My eSIM on a fresh install, and a revoked one the invalid-link screen', async ({
   page,
   buyEsim,
   openOtherPhone,
@@ -55,9 +52,9 @@ test('a pasted link, a second eSIM and the first link again give two eSIMs', asy
   await page.getByRole('button', { name: /^Open/ }).click();
   await expect(getHeading(page, 'Portugal – Italy')).toBeVisible();
 
-  await openUrlInRunningApp(page, second.orderLink);
+  await openLink(page, second.orderLink);
   await expect(getHeading(page, 'Japan')).toBeVisible();
-  await openUrlInRunningApp(page, first.orderLink);
+  await openLink(page, first.orderLink);
 
   await expect(getHeading(page, 'Portugal – Italy')).toBeVisible();
   await expect(page.getByRole('tab')).toHaveCount(2);
