@@ -45,6 +45,7 @@ export default function NetworkChecklist({ stop, pricing, onChange }: Props): Re
     cheapestNetwork,
     ...country.networks.filter((network) => network !== cheapestNetwork),
   ];
+  const hasChoice = networks.length > 1;
 
   function handleToggle(networkId: string): void {
     const updatedStop = toggleNetwork(stop, networkId);
@@ -60,17 +61,21 @@ export default function NetworkChecklist({ stop, pricing, onChange }: Props): Re
           <NetworkRow
             network={network}
             isSelected={stop.networkIds.includes(network.id)}
-            isCheapest={networks.length > 1 && network === cheapestNetwork}
+            isCheapest={hasChoice && network === cheapestNetwork}
             deltaCents={calculateNetworkDeltaCents(plan.stops, network, calculateTotalCents)}
             currency={catalog.currency}
             onPress={() => handleToggle(network.id)}
           />
-          {refusedNetworkId === network.id && <FieldError message={t('route.keepOneNetwork')} />}
+          {refusedNetworkId === network.id && (
+            <FieldError message={hasChoice ? t('route.keepOneNetwork') : t('route.onlyNetwork')} />
+          )}
         </Fragment>
       ))}
-      <AppText variant="caption" color="mutedText">
-        {t('route.strongestNetwork')}
-      </AppText>
+      {hasChoice && (
+        <AppText variant="caption" color="mutedText">
+          {t('route.strongestNetwork')}
+        </AppText>
+      )}
     </Card>
   );
 }
