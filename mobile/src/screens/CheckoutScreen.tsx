@@ -1,4 +1,3 @@
-import { LANGUAGE_NAMES } from '@farhop/core';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
@@ -8,9 +7,9 @@ import PhoneCheckRow from '../components/checkout/PhoneCheckRow';
 import QuoteSummary from '../components/checkout/QuoteSummary';
 import BackButton from '../components/common/BackButton';
 import Button from '../components/common/Button';
-import InfoRow from '../components/common/InfoRow';
 import Notice from '../components/common/Notice';
 import Screen from '../components/common/Screen';
+import LocaleRow from '../components/locale/LocaleRow';
 import PayButton from '../components/purchase/PayButton';
 import PaymentFailureNotice from '../components/purchase/PaymentFailureNotice';
 import SellerDetails from '../components/purchase/SellerDetails';
@@ -75,12 +74,7 @@ export default function CheckoutScreen({
         }
       />
       <View>
-        <InfoRow
-          icon="globe-outline"
-          title={`${LANGUAGE_NAMES[locale.language]} · ${homeCountry}`}
-          subtitle={t('locale.title')}
-          onPress={() => navigation.navigate('LocalePicker')}
-        />
+        <LocaleRow />
         <PhoneCheckRow />
       </View>
       {stops.some((stop) => stop.countryCode === locale.countryCode) && (

@@ -176,6 +176,15 @@ describe('networks', () => {
   });
 });
 
+it('says that a country has no other network when its only one is pressed', async () => {
+  await renderShop(['PT']);
+  pressButton('Portugal, NOS');
+
+  fireEvent.press(screen.getByRole('checkbox', { name: /^NOS/ }));
+
+  expect(screen.getByText('This is the only network we offer here.')).toBeOnTheScreen();
+});
+
 describe('search', () => {
   beforeEach(() => renderShop(['FR']));
 
@@ -240,7 +249,7 @@ it('redeems an order link that is pasted into the search field', async () => {
 it('opens the language picker when it is not the home screen', async () => {
   await renderStack(createFakeServices(), { name: 'Notifications' }, { name: 'Shop' });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Language and country' }));
+  fireEvent.press(await screen.findByRole('button', { name: /Language and country$/ }));
 
   expect(await screen.findByRole('heading', { name: 'Country' })).toBeOnTheScreen();
 });

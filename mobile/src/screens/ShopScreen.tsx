@@ -1,15 +1,15 @@
 import { addCountries, type StopSelection } from '@farhop/core';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useAnimatedRef } from 'react-native-reanimated';
 
 import BackButton from '../components/common/BackButton';
 import HeaderButton from '../components/common/HeaderButton';
 import Notice from '../components/common/Notice';
-import Row from '../components/common/Row';
 import Screen from '../components/common/Screen';
+import LocaleRow from '../components/locale/LocaleRow';
 import BellButton from '../components/notifications/BellButton';
 import PendingPurchaseNotice from '../components/purchase/PendingPurchaseNotice';
 import RouteChangeNotice from '../components/route/RouteChangeNotice';
@@ -77,12 +77,7 @@ export default function ShopScreen({ navigation, route }: ScreenProps<'Shop'>): 
   return (
     <Screen
       startButton={isHome ? localeButton : <BackButton />}
-      endButton={
-        <Row>
-          {!isHome && localeButton}
-          <BellButton />
-        </Row>
-      }
+      endButton={<BellButton />}
       map={{ countryCodes }}
       hero={!hasRoute && <ShopHero />}
       heroHeight={Math.round(height * HERO_HEIGHT_RATIOS[hasRoute ? 'route' : 'empty'])}
@@ -103,7 +98,7 @@ export default function ShopScreen({ navigation, route }: ScreenProps<'Shop'>): 
         <>
           {!isOnline && (
             <Notice
-              tone="neutral"
+              tone="warning"
               icon="cloud-offline-outline"
               title={t('app.connectToGetPrice')}
             />
@@ -140,7 +135,11 @@ export default function ShopScreen({ navigation, route }: ScreenProps<'Shop'>): 
           )}
         </>
       )}
-      {!hasRoute && <ShopBenefits />}
+      <View>
+        {!hasRoute && <ShopBenefits />}
+        {/* The back button has replaced `localeButton`. */}
+        {!isHome && <LocaleRow />}
+      </View>
     </Screen>
   );
 }

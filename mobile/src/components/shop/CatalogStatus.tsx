@@ -23,7 +23,7 @@ export default function CatalogStatus({
   if (!isLoading && !isOnline) {
     return (
       <Notice
-        tone="neutral"
+        tone="warning"
         icon="cloud-offline-outline"
         title={t('app.connectToGetPrice')}
         message={t('shop.catalogOffline')}

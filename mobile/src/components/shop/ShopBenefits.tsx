@@ -2,7 +2,6 @@ import { MAX_STOP_COUNT } from '@farhop/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import InfoRow from '../common/InfoRow';
 
@@ -10,7 +9,7 @@ export default function ShopBenefits(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <View>
+    <>
       <InfoRow
         icon="git-commit-outline"
         title={t('shop.onePool', { limit: MAX_STOP_COUNT })}
@@ -27,6 +26,6 @@ export default function ShopBenefits(): ReactElement {
         subtitle={t('shop.alreadyBoughtDetail')}
         onPress={() => navigation.navigate('RecoverLinks')}
       />
-    </View>
+    </>
   );
 }

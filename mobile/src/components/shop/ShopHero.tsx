@@ -9,13 +9,7 @@ export default function ShopHero(): ReactElement {
   const { t } = useTranslation();
   const variant = useIsNarrowScreen() ? 'headline' : 'hero';
   return (
-    <AppText
-      role="heading"
-      variant={variant}
-      color="onHeader"
-
-      style={styles.hero}
-    >
+    <AppText role="heading" variant={variant} color="onHeader" style={styles.hero}>
       {t('shop.hero')}
     </AppText>
   );

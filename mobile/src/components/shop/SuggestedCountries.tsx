@@ -53,7 +53,6 @@ const useStyles = createUseStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     flexGrow: 1,
-
     paddingStart: 10,
     paddingEnd: spacing.xs,
     paddingVertical: spacing.xs,
