@@ -7,9 +7,9 @@ import Flag from '../components/artwork/Flag';
 import AppText from '../components/common/AppText';
 import BackButton from '../components/common/BackButton';
 import Screen from '../components/common/Screen';
-import TextField from '../components/common/TextField';
 import LanguageRow from '../components/locale/LanguageRow';
 import OptionRow from '../components/locale/OptionRow';
+import SearchField from '../components/search/SearchField';
 import { useServices } from '../context/ServicesContext';
 import { useLocalizer } from '../hooks/useLocalizer';
 import { changeLocale } from '../lib/localization';
@@ -49,6 +49,7 @@ export default function LocalePickerScreen({
         data={countryCodes}
         keyExtractor={(countryCode) => countryCode}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         contentContainerStyle={[styles.list, { paddingBottom: insets.bottom + spacing.gutter }]}
         ListHeaderComponent={
           <View style={styles.header}>
@@ -59,18 +60,14 @@ export default function LocalePickerScreen({
             <AppText role="heading" variant="section">
               {t('locale.country')}
             </AppText>
-            <TextField
-              label={t('locale.searchCountries')}
-              placeholder={t('locale.searchCountries')}
-              isLabelHidden
-              icon="search"
-              value={query}
-              onChangeText={setQuery}
-              autoCorrect={false}
-            />
+            <SearchField label={t('locale.searchCountries')} query={query} onChange={setQuery} />
           </View>
         }
-        ListEmptyComponent={<AppText color="mutedText">{t('locale.noResults')}</AppText>}
+        ListEmptyComponent={
+          <AppText color="mutedText" isCentered style={styles.noResults}>
+            {t('locale.noResults')}
+          </AppText>
+        }
         renderItem={({ item: countryCode }) => (
           <OptionRow
             icon={<Flag countryCode={countryCode} size={28} />}
@@ -87,4 +84,5 @@ export default function LocalePickerScreen({
 const styles = StyleSheet.create({
   list: { padding: spacing.gutter },
   header: { gap: spacing.md, paddingBottom: spacing.sm },
+  noResults: { paddingVertical: spacing.xl },
 });

@@ -6,12 +6,10 @@ import { Modal, StyleSheet, type TextInput, View } from 'react-native';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { spacing } from '../../theme';
 import CloseButton from '../common/CloseButton';
-import Icon from '../common/Icon';
 import Notice from '../common/Notice';
 import Screen from '../common/Screen';
-import TextField from '../common/TextField';
-import Touchable from '../common/Touchable';
 import type { Availability } from './CountryRow';
+import SearchField from './SearchField';
 import SearchResults from './SearchResults';
 
 type Props = {
@@ -92,30 +90,12 @@ export default function CountrySearch({
         isScrollable={false}
       >
         <View style={styles.header}>
-          <TextField
+          <SearchField
             ref={inputRef}
-            role="searchbox"
             label={t('search.placeholder')}
-            isLabelHidden
-            placeholder={t('search.placeholder')}
-            icon="search"
-            value={query}
-            onChangeText={setQuery}
-            onSubmitEditing={handleSubmit}
-            autoCorrect={false}
-            autoComplete="off"
-            enterKeyHint="search"
-            accessory={
-              query !== '' && (
-                <Touchable
-                  label={t('search.clear')}
-                  onPress={() => setQuery('')}
-                  style={styles.clearButton}
-                >
-                  <Icon name="close-circle" color="mutedText" />
-                </Touchable>
-              )
-            }
+            query={query}
+            onChange={setQuery}
+            onSubmit={handleSubmit}
           />
           {freeStopCount === 0 && <Notice tone="neutral" title={t('route.full')} />}
         </View>
@@ -133,5 +113,4 @@ export default function CountrySearch({
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, padding: spacing.gutter, paddingBottom: spacing.sm },
-  clearButton: { alignItems: 'center' },
 });

@@ -1,10 +1,11 @@
 import type { SearchResult } from '@farhop/core';
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { spacing } from '../../theme';
+import Card from '../common/Card';
 import InfoRow from '../common/InfoRow';
 import CountryList from './CountryList';
 import type { Availability } from './CountryRow';
@@ -37,12 +38,14 @@ export default function SearchResults({
   if (result?.kind === 'orderLink') {
     return (
       <ScrollView {...scrollProps}>
-        <InfoRow
-          icon="link-outline"
-          title={t('search.openOrderLink')}
-          subtitle={t('search.orderLink')}
-          onPress={() => onOpenOrderLink(result.accessToken)}
-        />
+        <Card variant="filled" style={styles.card}>
+          <InfoRow
+            icon="link-outline"
+            title={t('search.openOrderLink')}
+            subtitle={t('search.orderLink')}
+            onPress={() => onOpenOrderLink(result.accessToken)}
+          />
+        </Card>
       </ScrollView>
     );
   }
@@ -62,11 +65,13 @@ export default function SearchResults({
       }
       header={
         result ? null : (
-          <InfoRow
-            icon="trail-sign-outline"
-            title={t('search.pasteTrip')}
-            subtitle={t('search.pasteTripExample')}
-          />
+          <Card variant="filled" style={styles.card}>
+            <InfoRow
+              icon="trail-sign-outline"
+              title={t('search.pasteTrip')}
+              subtitle={t('search.pasteTripExample')}
+            />
+          </Card>
         )
       }
       getAvailability={getAvailability}
@@ -75,3 +80,7 @@ export default function SearchResults({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  card: { marginVertical: spacing.xs, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+});
