@@ -4,6 +4,8 @@ import { setStringAsync } from 'expo-clipboard';
 
 import { createFakeServices, linkTestEsim } from '../../test/fakeServices';
 import { renderStack } from '../../test/renderApp';
+import { actAsync } from '../../test/testEvents';
+import { saveEsimSnapshot } from '../lib/esims/linkedEsims';
 
 async function renderDelivery(services = createFakeServices(), esim = createTestEsim()) {
   await linkTestEsim(services, esim);
@@ -52,6 +54,18 @@ it('points to manual entry when the installer does not open', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Install on this phone' }));
 
   expect(await screen.findByText('The installer didn’t open')).toBeOnTheScreen();
+});
+
+it('stops pointing to manual entry once the eSIM is installed', async () => {
+  const services = await renderDelivery();
+  services.esimInstaller.install.mockRejectedValue(new Error('No handler'));
+  fireEvent.press(await screen.findByRole('button', { name: 'Install on this phone' }));
+  await screen.findByText('The installer didn’t open');
+
+  await actAsync(() => saveEsimSnapshot(services, createTestEsim({ isProfileInstalled: true })));
+
+  await screen.findByText('Already installed');
+  expect(screen.queryByText('The installer didn’t open')).toBeNull();
 });
 
 it('hides the install button on a phone without eSIM support', async () => {

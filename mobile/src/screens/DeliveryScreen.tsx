@@ -64,14 +64,14 @@ export default function DeliveryScreen({
         )
       }
     >
-      {support === 'unsupported' && (
+      {support === 'unsupported' && !esim.isProfileInstalled && (
         <Notice
           tone="neutral"
           title={t('phoneCheck.unsupported.title')}
           message={t('delivery.scanWithOtherPhone')}
         />
       )}
-      {installation.isError && (
+      {installation.isError && canInstall && (
         <Notice
           tone="warning"
           title={t('delivery.installFailed.title')}
