@@ -143,6 +143,10 @@ describe('slider', () => {
 });
 
 describe('price', () => {
+  // A quote is debounced, and `findBy` advances fake timers while it waits.
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
   it('replaces the preview with the quote of the server', async () => {
     createQuote.mockReturnValue(createTestQuote({ ...TEST_PLAN, dataGb: 13 }));
 

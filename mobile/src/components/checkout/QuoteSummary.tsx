@@ -32,9 +32,9 @@ export default function QuoteSummary({
   return (
     <Card accessible role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>
       <Skeleton height={22} width="50%" />
-      <Skeleton height={14} width="70%" />
-      <Skeleton height={56} />
-      <Skeleton height={28} />
+      <Skeleton height={18} width="70%" />
+      <Skeleton height={70} />
+      <Skeleton height={30} />
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { radii, spacing, type Tone, toneColors, useColors } from '../../theme';
+import { radii, spacing, type Tone, toneColors, useColors, useIsNarrowScreen } from '../../theme';
 import AppText from './AppText';
 import Icon, { type IconName } from './Icon';
 
@@ -17,10 +17,11 @@ export default function StatusMessage({
 }: Props): ReactElement {
   const { foreground, background } = toneColors[tone];
   const tint = { backgroundColor: useColors()[background] };
+  const isNarrowScreen = useIsNarrowScreen();
   useAnnouncement(title);
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, !isNarrowScreen && styles.padded]}>
       <View style={styles.badge}>
         <View style={[styles.halo, tint]} />
         <View style={[styles.disc, tint]}>
@@ -38,8 +39,9 @@ export default function StatusMessage({
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.sm, paddingTop: spacing.xxl, paddingBottom: spacing.md },
-  badge: { alignSelf: 'center', padding: 14 },
+  container: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  padded: { paddingTop: spacing.xxl, paddingHorizontal: spacing.sm },
+  badge: { alignSelf: 'center', marginBottom: spacing.sm, padding: 14 },
   halo: { ...StyleSheet.absoluteFill, borderRadius: radii.pill, opacity: 0.5 },
   disc: {
     width: 104,

@@ -100,5 +100,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
     textAlign: 'center',
   },
-  unit: { paddingStart: 2, paddingBottom: spacing.xs },
+  unit: { paddingStart: spacing.xs, paddingBottom: spacing.xs },
 });

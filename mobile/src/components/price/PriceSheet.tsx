@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import BottomSheet from '../common/BottomSheet';
-import PoolRateNote from './PoolRateNote';
 import PriceBreakdown from '../purchase/PriceBreakdown';
+import PoolRateNote from './PoolRateNote';
 
 type Props = { selection: PricedSelection; onClose: () => void };
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext';
+import { spacing } from '../../theme';
 import AppText from '../common/AppText';
 import Row from '../common/Row';
 import TextButton from '../common/TextButton';
@@ -15,7 +16,7 @@ export default function SellerDetails(): ReactElement {
   const openUrl = (url: string): void => void Linking.openURL(url).catch(crashReporter.reportError);
 
   return (
-    <View>
+    <View style={styles.container}>
       <AppText variant="caption" color="mutedText" isCentered>
         {t('common.soldBy', { name, address })}
       </AppText>
@@ -31,5 +32,7 @@ export default function SellerDetails(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // The automatic margin moves it to the bottom of a screen that has free space.
+  container: { marginTop: 'auto', paddingTop: spacing.sm, paddingHorizontal: spacing.xl },
   links: { justifyContent: 'center', flexWrap: 'wrap' },
 });

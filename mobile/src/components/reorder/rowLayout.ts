@@ -1,10 +1,10 @@
-import { sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 
 /** Row keys from top to bottom, and the measured height of each row. */
 export type RowLayout = { keys: string[]; heights: Record<string, number> };
 
 const ROW_GAP = spacing.sm;
-const UNMEASURED_ROW_HEIGHT = sizes.topBar;
+const UNMEASURED_ROW_HEIGHT = 64;
 
 function getRowHeight({ heights }: RowLayout, key: string): number {
   'worklet';
