@@ -31,6 +31,14 @@ it('shows what is left of an active eSIM', () => {
   expect(html).toMatch(/Active.*6\.4 GB left.*of 10 GB.*9 days left/);
 });
 
+it('offers the installation before the app and the QR code', () => {
+  expect(renderDetails({})).toMatch(/Install on this phone.*Open in Farhop.*QR code/);
+});
+
+it('numbers the stops in travel order', () => {
+  expect(renderDetails({})).toMatch(/1 · Portugal.*2 · Italy/);
+});
+
 it('replaces the install link with a note once the profile is installed', () => {
   const html = renderDetails({ installedAt: TEST_NOW, isProfileInstalled: true });
   expect(html).toContain('Already installed');

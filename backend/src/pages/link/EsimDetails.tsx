@@ -31,6 +31,7 @@ export default function EsimDetails(props: Props): JSX.Element {
   const dataLeft = t('common.gbLeft', { amount: formatter.formatGb(remainingMb) });
   const count = calculateRemainingDays(esim, now);
   const hasStarted = esim.firstConnectedAt !== null;
+  const canInstall = installUrl !== null && !esim.isProfileInstalled;
 
   return (
     <div
@@ -61,25 +62,25 @@ export default function EsimDetails(props: Props): JSX.Element {
         {!hasStarted && <p class="caption">{t('common.startsAtFirstConnection')}</p>}
       </div>
       <ol class="stops">
-        {esim.stops.map(({ countryCode, networks }) => (
+        {esim.stops.map(({ countryCode, networks }, stopIndex) => (
           <li key={countryCode} class="stop">
             <Flag countryCode={countryCode} />
             <div>
-              <strong>{formatter.formatCountry(countryCode)}</strong>
+              <strong>{`${formatter.formatNumber(stopIndex + 1)} · ${formatter.formatCountry(countryCode)}`}</strong>
               <p class="caption">{formatter.formatList(networks.map(({ name }) => name))}</p>
             </div>
           </li>
         ))}
       </ol>
-      <a class="button" href={appUrl}>
+      {canInstall && (
+        <a class="button" href={installUrl}>
+          {t('common.installOnThisPhone')}
+        </a>
+      )}
+      <a class={canInstall ? 'button is-secondary' : 'button'} href={appUrl}>
         {t('webPage.openInApp')}
       </a>
-      <InstallCard
-        localizer={localizer}
-        esim={esim}
-        qrCodeUrl={qrCodeUrl}
-        installUrl={installUrl}
-      />
+      <InstallCard localizer={localizer} esim={esim} qrCodeUrl={qrCodeUrl} />
       <p class="caption centered">{t('common.orderNumber', { orderNumber: esim.orderNumber })}</p>
     </div>
   );

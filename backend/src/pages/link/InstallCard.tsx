@@ -26,14 +26,9 @@ function CodeRow({ localizer: { t }, label, value }: CodeRowProps): JSX.Element 
   );
 }
 
-type Props = { localizer: Localizer; esim: Esim; qrCodeUrl: string; installUrl: string | null };
+type Props = { localizer: Localizer; esim: Esim; qrCodeUrl: string };
 
-export default function InstallCard({
-  localizer,
-  esim,
-  qrCodeUrl,
-  installUrl,
-}: Props): JSX.Element {
+export default function InstallCard({ localizer, esim, qrCodeUrl }: Props): JSX.Element {
   const { t } = localizer;
   const { smdpAddress } = parseActivationCode(esim.qrPayload);
   return (
@@ -42,6 +37,7 @@ export default function InstallCard({
       <p class="caption centered">
         {esim.isProfileInstalled ? t('webPage.alreadyInstalled') : t('common.installsOnce')}
       </p>
+      {!esim.isProfileInstalled && <p>{t('email.installAdvice')}</p>}
       <div class="codes">
         <CodeRow localizer={localizer} label={t('common.smdpAddress')} value={smdpAddress} />
         <CodeRow
@@ -50,11 +46,6 @@ export default function InstallCard({
           value={esim.activationCode}
         />
       </div>
-      {installUrl !== null && !esim.isProfileInstalled && (
-        <a class="button is-secondary" href={installUrl}>
-          {t('common.installOnThisPhone')}
-        </a>
-      )}
     </div>
   );
 }
