@@ -13,7 +13,13 @@ export default function InstallationCard({ localizer: { t }, installation }: Pro
   return (
     <div class="card" style={styles.card}>
       <div style={styles.centered}>
-        <img src={`cid:${QR_CODE_CONTENT_ID}`} width="220" height="220" alt={t('webPage.qrCode')} />
+        <img
+          src={`cid:${QR_CODE_CONTENT_ID}`}
+          width="220"
+          height="220"
+          alt={t('webPage.qrCode')}
+          style={styles.qrCode}
+        />
         <Caption>{t('common.installsOnce')}</Caption>
       </div>
       <p>{t('email.installAdvice')}</p>

@@ -45,6 +45,7 @@ export const styles = {
     lineHeight: '18px',
   },
   centered: { textAlign: 'center' },
+  qrCode: { borderRadius: '12px' },
   codes: {
     marginTop: '12px',
     padding: '4px 16px 12px',
@@ -53,8 +54,8 @@ export const styles = {
   },
   code: { marginTop: '8px', fontWeight: 600 },
   table: { width: '100%', margin: '8px 0', borderCollapse: 'collapse', font: 'inherit' },
-  label: { padding: '4px 0', color: '#5F6673' },
-  total: { paddingTop: '10px', borderTop: '1px solid #ECECEF', fontSize: '18px', fontWeight: 700 },
+  label: { padding: '6px 0', color: '#5F6673' },
+  total: { padding: '10px 0 0', borderTop: '1px solid #ECECEF', fontSize: '18px', fontWeight: 700 },
   footer: { marginTop: '28px' },
   link: { color: '#D10A0A' },
 };

@@ -5,6 +5,7 @@ import type { JSX } from 'preact';
 import type { IconName } from '../components/Icon';
 import MessagePanel from '../components/MessagePanel';
 import PageLayout from '../components/PageLayout';
+import RetryPanel from '../components/RetryPanel';
 import SellerFooter from '../components/SellerFooter';
 import { type CheckoutConfig, RESULT_STATUSES, type ResultStatus } from './checkoutContract';
 import PaymentPanel from './PaymentPanel';
@@ -15,7 +16,7 @@ type Props = { localizer: Localizer; quote: Quote; seller: Seller; config: Check
 const RESULT_ICONS: Record<ResultStatus, IconName> = {
   paid: 'checkmarkCircle',
   confirming: 'time',
-  declined: 'alertCircle',
+  declined: 'card',
   expired: 'time',
   cancelled: 'closeCircle',
   refunded: 'refund',
@@ -48,18 +49,14 @@ export default function CheckoutPage({ localizer, quote, seller, config }: Props
             {backLink}
           </section>
           <PaymentPanel localizer={localizer} quote={quote} appReturnUrl={appReturnUrl} />
-          <MessagePanel
+          <RetryPanel
+            localizer={localizer}
             name="unavailable"
-            isHidden
-            icon="cloudOffline"
             title={t('paymentPage.unavailable.title')}
             body={t('paymentPage.unavailable.body')}
           >
-            <button class="button" id="retry" type="button">
-              {t('common.retry')}
-            </button>
             {backLink}
-          </MessagePanel>
+          </RetryPanel>
         </>
       )}
       {resultStatuses.map((resultStatus) => (

@@ -4,7 +4,10 @@ import type { JSX } from 'preact';
 
 import Icon from '../components/Icon';
 
-type CardFieldProps = { type: string; label: string; placeholder?: string; error: string };
+const NUMBER_PLACEHOLDER = '1234 1234 1234 1234';
+const CVV_PLACEHOLDER = '123';
+
+type CardFieldProps = { type: string; label: string; placeholder: string; error: string };
 
 /** The page's script mounts PayPal's hosted input in the empty container. */
 function CardField({ type, label, placeholder, error }: CardFieldProps): JSX.Element {
@@ -43,6 +46,7 @@ export default function PaymentPanel({ localizer, quote, appReturnUrl }: Props):
         <CardField
           type="number"
           label={t('paymentPage.cardNumber')}
+          placeholder={NUMBER_PLACEHOLDER}
           error={t('paymentPage.numberInvalid')}
         />
         <CardField
@@ -54,6 +58,7 @@ export default function PaymentPanel({ localizer, quote, appReturnUrl }: Props):
         <CardField
           type="cvv"
           label={t('paymentPage.cardCvv')}
+          placeholder={CVV_PLACEHOLDER}
           error={t('paymentPage.cvvInvalid')}
         />
         <button class="button" id="card-submit" type="button">

@@ -19,7 +19,7 @@ export default function MessagePanel(props: Props): JSX.Element {
   return (
     <section class="panel" data-panel={name} hidden={isHidden}>
       <div class="message" role="status">
-        <span class={isSuccess ? 'icon-tile is-success' : 'icon-tile'}>
+        <span class={isSuccess ? 'icon-disc is-success' : 'icon-disc'}>
           <Icon name={icon} />
         </span>
         <h1>{title}</h1>

@@ -2,10 +2,11 @@
 import type { Localizer } from '@farhop/core';
 import type { JSX } from 'preact';
 
+import type { Settings } from '../../settings';
 import MessagePanel from '../components/MessagePanel';
 import PageLayout from '../components/PageLayout';
+import RetryPanel from '../components/RetryPanel';
 import SellerFooter from '../components/SellerFooter';
-import type { Settings } from '../../settings';
 
 type Props = { localizer: Localizer; settings: Pick<Settings, 'appUrlPrefix' | 'seller'> };
 
@@ -51,17 +52,12 @@ export default function LinkPage({ localizer, settings }: Props): JSX.Element {
       >
         {shopLink}
       </MessagePanel>
-      <MessagePanel
+      <RetryPanel
+        localizer={localizer}
         name="failed"
-        isHidden
-        icon="cloudOffline"
         title={t('webPage.failed.title')}
         body={t('webPage.failed.body')}
-      >
-        <button class="button" id="retry" type="button">
-          {t('common.retry')}
-        </button>
-      </MessagePanel>
+      />
       <SellerFooter localizer={localizer} seller={settings.seller} />
     </PageLayout>
   );

@@ -68,20 +68,20 @@
   color: var(--muted);
 }
 
-.icon-tile {
+.icon-disc {
   margin-block-end: 12px;
-  padding: 20px;
-  border-radius: 24px;
+  padding: 24px;
+  border-radius: 50%;
   background: var(--accent-tint);
   color: var(--accent);
 }
 
-.icon-tile.is-success {
+.icon-disc.is-success {
   background: var(--success-tint);
   color: var(--success);
 }
 
-.icon-tile .icon {
+.icon-disc .icon {
   display: block;
   inline-size: 40px;
   block-size: 40px;
@@ -114,6 +114,6 @@
 }
 
 .seller-links a {
-  padding: 15px 12px;
+  padding: 15px 8px;
   color: inherit;
 }
