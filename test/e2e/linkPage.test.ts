@@ -1,6 +1,4 @@
-import jsQR from 'jsqr';
-import { PNG } from 'pngjs';
-
+import { decodeQrCode } from './support/decodeQrCode';
 import { expect, runControlAction, test } from './support/fixtures';
 import { payWithCard } from './support/payWithCard';
 
@@ -16,10 +14,8 @@ test('the link page shows the eSIM without putting the token in a request URL', 
 
   await expect(page.getByRole('heading', { name: 'Portugal – Italy' })).toBeVisible();
   await expect(page.getByText('5 GB left')).toBeVisible();
-  const { data, width, height } = PNG.sync.read(
-    await page.getByRole('img', { name: /QR code/ }).screenshot(),
-  );
-  expect(jsQR(new Uint8ClampedArray(data), width, height)?.data).toBe(esim.qrPayload);
+  const qrCode = await page.getByRole('img', { name: /QR code/ }).screenshot();
+  expect(decodeQrCode(qrCode)).toBe(esim.qrPayload);
   expect(requestUrls.filter((url) => url.includes(accessToken))).toEqual([]);
 });
 

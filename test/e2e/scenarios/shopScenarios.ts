@@ -1,8 +1,10 @@
 import { tapButtons } from '../support/manageSteps';
 import { searchCountries } from '../support/shopSteps';
-import { launchApp, openLink, setOnline } from './previewState';
+import { createPendingRecords, launchApp, openLink, setOnline } from './previewState';
 import type { Scenario } from './scenario';
-import { SAMPLE_CART } from './seedDocuments';
+import { SAMPLE_CART, seedEsim, updateEsim } from './seedDocuments';
+
+const UNKNOWN_ACCESS_TOKEN = 'A'.repeat(43);
 
 const search: Scenario = async ({ page, visit }) => {
   await launchApp(page);
@@ -12,6 +14,8 @@ const search: Scenario = async ({ page, visit }) => {
   await visit('search-matches', /^Includes/);
   await page.getByRole('searchbox').fill('xqzzy');
   await visit('search-no-match', 'No match');
+  await page.getByRole('searchbox').fill(`farhop://esim#${UNKNOWN_ACCESS_TOKEN}`);
+  await visit('search-order-link', 'Open my eSIM');
   await page
     .getByRole('searchbox')
     .fill(
@@ -20,7 +24,9 @@ const search: Scenario = async ({ page, visit }) => {
   await visit('search-trip', 'Not recognised');
   await tapButtons(page, 'Add 8 countries');
   await visit('shop-full-route', 'Your route is full');
-  await tapButtons(page, /^Belgium/);
+  await searchCountries(page, 'bel');
+  await visit('search-route-full', 'Added');
+  await tapButtons(page, 'Close', /^Belgium/);
   await page.getByRole('checkbox', { checked: true }).click();
   await visit('shop-last-network', 'Keep at least one network');
   await tapButtons(page, 'Remove');
@@ -52,7 +58,9 @@ const withoutEsim: Scenario = async ({ page, visit }) => {
   await launchApp(page);
   await tapButtons(page, 'Language and country');
   await visit('locale-picker', 'Afghanistan');
-  await tapButtons(page, 'English, Language');
+  await page.getByRole('searchbox').fill('xqzzy');
+  await visit('locale-no-match', 'No country matches');
+  await tapButtons(page, 'Clear search', 'English, Language');
   await visit('language-list', 'Deutsch');
   await tapButtons(page, 'Close', 'Back', 'Notifications');
   await visit('notifications-empty', 'Nothing yet');
@@ -67,6 +75,28 @@ const withoutEsim: Scenario = async ({ page, visit }) => {
   await visit('recover-sent', 'Check your inbox');
 };
 
+const afterPurchase: Scenario = async (context) => {
+  const { page, firestore, visit } = context;
+  const bought = await seedEsim(context);
+  // The preview's installer calls `alert`.
+  await page.addInitScript('window.alert = () => { throw new Error("No eSIM installer") }');
+  await launchApp(page, createPendingRecords(bought));
+  await tapButtons(page, 'Install on this phone');
+  await visit('delivery-install-failed', 'The installer didn’t open');
+  await updateEsim(firestore, bought.esim.id, {
+    isProfileInstalled: true,
+    installedAt: Date.now(),
+  });
+  await visit('delivery-installed', 'Already installed');
+
+  await tapButtons(page, 'Close', /^Buy another/);
+  await visit('shop-with-esim', 'Start with a country');
+  await searchCountries(page, 'Andorra');
+  await tapButtons(page, 'Andorra', /^Andorra,/);
+  await page.getByRole('checkbox').click();
+  await visit('shop-only-network', 'This is the only network');
+};
+
 const withoutBackend: Scenario = async ({ page, stack, visit }) => {
   await page.route(
     (url) => url.origin !== stack.previewOrigin,
@@ -74,7 +104,7 @@ const withoutBackend: Scenario = async ({ page, stack, visit }) => {
   );
   await launchApp(page);
   await visit('shop-loading', 'Already bought one?');
-  await openLink(page, `farhop://esim#${'A'.repeat(43)}`);
+  await openLink(page, `farhop://esim#${UNKNOWN_ACCESS_TOKEN}`);
   await visit('order-link-loading', 'Opening your eSIM');
 };
 
@@ -83,10 +113,12 @@ const failures: Scenario = async ({ page, stack, visit }) => {
     (url) => url.origin !== stack.previewOrigin,
     (route) => route.abort(),
   );
-  await launchApp(page, {}, `/esim#${'A'.repeat(43)}`);
+  await launchApp(page, {}, `/esim#${UNKNOWN_ACCESS_TOKEN}`);
   await visit('order-link-failed', 'We couldn’t open your link');
   await tapButtons(page, 'Close');
   await visit('shop-catalog-failed', 'We couldn’t load the countries');
+  await setOnline(page, false);
+  await visit('shop-catalog-offline', 'Countries and prices appear');
 
   // The locale picker sorts the countries while it renders.
   await page.evaluate(() => Reflect.deleteProperty(Intl, 'Collator'));
@@ -94,4 +126,11 @@ const failures: Scenario = async ({ page, stack, visit }) => {
   await visit('crash', 'Something went wrong');
 };
 
-export const SHOP_SCENARIOS = { search, pricing, withoutEsim, withoutBackend, failures };
+export const SHOP_SCENARIOS = {
+  search,
+  pricing,
+  withoutEsim,
+  afterPurchase,
+  withoutBackend,
+  failures,
+};

@@ -1,8 +1,18 @@
 import { expect, runControlAction } from '../support/fixtures';
+import { holdRequest } from '../support/holdRequest';
 import type { Scenario, ScenarioContext } from './scenario';
 import { createTripFields, seedEsim, seedTopUp, updateEsim } from './seedDocuments';
 
 const ANY_TEXT = /\S/;
+
+const CHECKOUT_RESULTS = [
+  { state: 'pending', reason: null, panelName: 'confirming' },
+  { state: 'captured', reason: null, panelName: 'paid' },
+  { state: 'declined', reason: 'declined', panelName: 'declined' },
+  { state: 'voided', reason: 'abandoned', panelName: 'cancelled' },
+  { state: 'voided', reason: 'quoteExpired', panelName: 'expired' },
+  { state: 'refunded', reason: 'fulfillmentTimeout', panelName: 'refunded' },
+];
 
 /** The pages are in the language of their order, so this waits for an element instead of a text. */
 async function visitPanel({ page, visit }: ScenarioContext, stateName: string, panelName: string) {
@@ -13,23 +23,29 @@ async function visitPanel({ page, visit }: ScenarioContext, stateName: string, p
 const checkoutPage: Scenario = async (context) => {
   const { page, firestore, stack, email, orderLocale: locale } = context;
   const order = await runControlAction('createUnpaidOrder', { email, locale });
-  await page.route('**/paypal.js', (route) => route.abort(), { times: 1 });
-  await page.goto(order.checkoutUrl);
+  const waitForSdkRoute = await holdRequest(page, '**/paypal.js');
+  await page.goto(order.checkoutUrl, { waitUntil: 'domcontentloaded' });
+  await visitPanel(context, 'checkout-page-loading', 'loading');
+  await (await waitForSdkRoute()).abort();
   await visitPanel(context, 'checkout-page-unavailable', 'unavailable');
   await page.reload();
   await visitPanel(context, 'checkout-page', 'payable');
   await page.locator('#card-submit').click();
   await page.getByRole('alert').first().waitFor();
   await visitPanel(context, 'checkout-page-invalid-card', 'payable');
+  await page.reload();
+  await page.route('**/paypal-order', (route) => route.abort());
+  await page.locator('paypal-button').click();
+  await page.locator('#payment-failure').waitFor();
+  await visitPanel(context, 'checkout-page-not-approved', 'payable');
 
   await page.goto(`${stack.webOrigin}/esim#${order.accessToken}`);
   await visitPanel(context, 'link-page-preparing', 'preparing');
 
-  for (const [state, panelName] of [
-    ['captured', 'paid'],
-    ['declined', 'declined'],
-  ] as const) {
-    await firestore.doc(`orders/${order.orderId}`).update({ 'payment.state': state });
+  for (const { state, reason, panelName } of CHECKOUT_RESULTS) {
+    await firestore
+      .doc(`orders/${order.orderId}`)
+      .update({ 'payment.state': state, 'payment.reason': reason });
     await page.goto(order.checkoutUrl);
     await visitPanel(context, `checkout-page-${panelName}`, panelName);
   }
@@ -40,13 +56,26 @@ const linkPage: Scenario = async (context) => {
   const { esim, accessToken } = await seedEsim(context, { locale });
   await page.goto(`${stack.webOrigin}/esim#${accessToken}`);
   await visitPanel(context, 'link-page', 'found');
+  await page.route('**/esim', (route) =>
+    route.continue({ headers: { ...route.request().headers(), 'user-agent': 'iPhone' } }),
+  );
+  await page.reload();
+  await visitPanel(context, 'link-page-phone', 'found');
   await updateEsim(firestore, esim.id, createTripFields(3600));
   await page.reload();
   await visitPanel(context, 'link-page-active', 'found');
+  await updateEsim(firestore, esim.id, { cancelledAt: Date.now() });
+  await page.reload();
+  await visitPanel(context, 'link-page-cancelled', 'cancelled');
   await page.goto(`${stack.webOrigin}/missing`);
   await visit('page-not-found', ANY_TEXT);
   await page.goto(`${stack.webOrigin}/esim#unknown`);
   await visitPanel(context, 'link-page-invalid', 'invalid');
+  await page.route('**/esim', (route) =>
+    route.request().method() === 'POST' ? route.abort() : route.continue(),
+  );
+  await page.reload();
+  await visitPanel(context, 'link-page-failed', 'failed');
 };
 
 const emails: Scenario = async (context) => {
