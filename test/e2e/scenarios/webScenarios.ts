@@ -56,6 +56,7 @@ const linkPage: Scenario = async (context) => {
   const { esim, accessToken } = await seedEsim(context, { locale });
   await page.goto(`${stack.webOrigin}/esim#${accessToken}`);
   await visitPanel(context, 'link-page', 'found');
+  // The page has an install link only for a phone's user agent.
   await page.route('**/esim', (route) =>
     route.continue({ headers: { ...route.request().headers(), 'user-agent': 'iPhone' } }),
   );
@@ -76,6 +77,9 @@ const linkPage: Scenario = async (context) => {
   );
   await page.reload();
   await visitPanel(context, 'link-page-failed', 'failed');
+  await holdRequest(page, '**/esim');
+  await page.locator('#retry').click();
+  await visitPanel(context, 'link-page-loading', 'loading');
 };
 
 const emails: Scenario = async (context) => {

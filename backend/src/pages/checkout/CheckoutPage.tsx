@@ -40,6 +40,7 @@ export default function CheckoutPage({ localizer, quote, seller, config }: Props
       {status === 'payable' && (
         <>
           <section class="panel" data-panel="loading">
+            <h1 class="visually-hidden">{t('paymentPage.title')}</h1>
             <div class="skeleton-form" role="status" aria-label={t('common.loading')}>
               <div class="skeleton" />
               <div class="skeleton" />

@@ -21,6 +21,7 @@ export default function LinkPage({ localizer, settings }: Props): JSX.Element {
   return (
     <PageLayout localizer={localizer} title={t('webPage.esimTitle')} scriptName="link">
       <section class="panel" data-panel="loading" role="status" aria-label={t('common.loading')}>
+        <h1 class="visually-hidden">{t('webPage.esimTitle')}</h1>
         <div class="skeleton skeleton-title" />
         <div class="skeleton skeleton-card" />
         <div class="skeleton" />
