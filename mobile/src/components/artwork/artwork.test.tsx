@@ -28,11 +28,26 @@ describe('layOutMap', () => {
 
   it.each(routes)('keeps the markers of %s from overlapping', (route) => {
     const markers = layOutMarkers(route);
-    const distances = markers.flatMap((first, index) =>
-      markers.slice(index + 1).map((second) => Math.hypot(first.x - second.x, first.y - second.y)),
+    const gaps = markers.flatMap((first, index) =>
+      markers
+        .slice(index + 1)
+        .map(
+          (second) =>
+            Math.hypot(first.x - second.x, first.y - second.y) - first.radius - second.radius,
+        ),
     );
 
-    expect(Math.min(...distances)).toBeGreaterThan(22);
+    expect(Math.min(...gaps)).toBeGreaterThan(0);
+  });
+
+  it('gives each of three neighbours a numbered marker', () => {
+    expect(layOutMarkers('BE NL LU').map((marker) => marker.radius)).toEqual([11, 11, 11]);
+  });
+
+  it('reduces the intermediate stops of a crowded route to dots', () => {
+    const radii = layOutMarkers('GB NL BE LU DE CZ AT JP').map((marker) => marker.radius);
+
+    expect(radii).toEqual([11, 3.5, 3.5, 3.5, 3.5, 3.5, 3.5, 11]);
   });
 
   it.each(routes)('keeps the markers of %s between the top bar and the sheet', (route) => {

@@ -2,32 +2,34 @@ import type { ReactElement } from 'react';
 import { Circle, G, Text } from 'react-native-svg';
 
 import { BRAND_FONT_FAMILY, typography, useColors } from '../../../theme';
-import { type Marker, MARKER_RADIUS } from './layOutMap';
+import { type Marker, NUMBERED_RADIUS } from './positionMarkers';
 
 type Props = { marker: Marker; isCurrent: boolean };
 
-const HALO_RADIUS = MARKER_RADIUS + 7;
+const HALO_WIDTH = 7;
 const BASELINE_OFFSET = 4.3;
 
 export default function StopMarker({
-  marker: { x, y, stopNumber },
+  marker: { x, y, radius, stopNumber },
   isCurrent,
 }: Props): ReactElement {
   const colors = useColors();
   return (
     <G>
-      {isCurrent && <Circle cx={x} cy={y} r={HALO_RADIUS} fill={colors.headerTrack} />}
-      <Circle cx={x} cy={y} r={MARKER_RADIUS} fill={colors.onHeader} />
-      <Text
-        x={x}
-        y={y + BASELINE_OFFSET}
-        textAnchor="middle"
-        fill={colors.headerAccent}
-        fontFamily={BRAND_FONT_FAMILY}
-        fontSize={typography.chip.fontSize}
-      >
-        {stopNumber}
-      </Text>
+      {isCurrent && <Circle cx={x} cy={y} r={radius + HALO_WIDTH} fill={colors.headerTrack} />}
+      <Circle cx={x} cy={y} r={radius} fill={colors.onHeader} />
+      {radius === NUMBERED_RADIUS && (
+        <Text
+          x={x}
+          y={y + BASELINE_OFFSET}
+          textAnchor="middle"
+          fill={colors.headerAccent}
+          fontFamily={BRAND_FONT_FAMILY}
+          fontSize={typography.chip.fontSize}
+        >
+          {stopNumber}
+        </Text>
+      )}
     </G>
   );
 }

@@ -1,16 +1,12 @@
 import { type Arcs, buildArcs } from './buildArcs';
 import { buildLandPath } from './buildLandPath';
-import type { Point } from './projection';
-import { separateMarkers } from './separateMarkers';
+import { type Marker, NUMBERED_RADIUS, positionMarkers, type StopPoint } from './positionMarkers';
 import { frameRoute, frameWorld, projectToScreen, type Size, unwrapPositions } from './viewport';
 import { findCountryPosition } from './worldData';
 
-export type Marker = Point & { countryCode: string; stopNumber: number };
 export type MapLayout = { landPath: string; dotSpacing: number; arcs: Arcs; markers: Marker[] };
 
-export const MARKER_RADIUS = 11;
-const MIN_MARKER_DISTANCE = 2 * MARKER_RADIUS + 8;
-const MARKER_MARGIN = MARKER_RADIUS + 10;
+const MARKER_MARGIN = NUMBERED_RADIUS + 10;
 const SIDE_MARGIN = 44;
 const SHEET_OVERLAP = 24;
 const WORLD_DOT_SPACING = 3;
@@ -18,7 +14,7 @@ const ROUTE_DOT_SPACING = 5;
 /** Below this scale, islands such as New Zealand need the world's finer dots. */
 const MIN_ROUTE_DOT_SCALE = 3;
 
-function locateStops(countryCodes: string[]): Marker[] {
+function locateStops(countryCodes: string[]): StopPoint[] {
   return countryCodes.flatMap((countryCode, stopIndex) => {
     const position = findCountryPosition(countryCode);
     return position === null ? [] : [{ ...position, countryCode, stopNumber: stopIndex + 1 }];
@@ -46,9 +42,8 @@ export function layOutMap(countryCodes: string[], size: Size, topInset: number):
 
   const viewport = frameRoute(stops, size, stopArea);
   const dotSpacing = viewport.scale < MIN_ROUTE_DOT_SCALE ? WORLD_DOT_SPACING : ROUTE_DOT_SPACING;
-  const markers = separateMarkers(
+  const markers = positionMarkers(
     stops.map((stop) => ({ ...stop, ...projectToScreen(stop, viewport) })),
-    MIN_MARKER_DISTANCE,
     stopArea,
   );
   return {

@@ -10,10 +10,10 @@ function moveWithin(point: Point, angle: number, distance: number, bounds: Bound
   point.y = Math.min(bounds.maxY, Math.max(bounds.minY, point.y + Math.sin(angle) * distance));
 }
 
-/** Moves `points` apart, inside `bounds`, until each pair is at least `minDistance` apart. */
-export function separateMarkers<T extends Point>(
+/** Moves `points` apart, inside `bounds`, until the gap between each pair is at least `minGap`. */
+export function separateMarkers<T extends Point & { radius: number }>(
   points: T[],
-  minDistance: number,
+  minGap: number,
   bounds: Bounds,
 ): T[] {
   const markers = points.map((point) => ({ ...point }));
@@ -24,6 +24,7 @@ export function separateMarkers<T extends Point>(
   for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration += 1) {
     let hasOverlap = false;
     for (const { first, second } of pairs) {
+      const minDistance = first.radius + minGap + second.radius;
       const overlap = minDistance - Math.hypot(second.x - first.x, second.y - first.y);
       if (overlap <= 0) continue;
       hasOverlap = true;
