@@ -16,8 +16,12 @@ export function requireLocalizer(localizer = useLocalizerStore.getState().locali
   return localizer;
 }
 
+export function getPhoneLocale(): Locale {
+  return resolveLocale(getLocales());
+}
+
 export async function loadPreferredLocalizer(): Promise<void> {
-  const locale = preferences.useStore.getState().locale ?? resolveLocale(getLocales());
+  const locale = preferences.useStore.getState().locale ?? getPhoneLocale();
   useLocalizerStore.setState({ localizer: await loadLocalizer(locale) });
 }
 
