@@ -41,7 +41,7 @@ export default defineConfig(
     '{,dev/}mobile/{ios,android}',
   ]),
   {
-    files: ['mobile/**', 'dev/mobile/**'],
+    files: ['mobile/**', 'dev/mobile/**', 'test/benchmarks/*App/**'],
     extends: [expoConfig],
     rules: {
       // The compiler checks these, and their resolver parses every dependency.
