@@ -7,8 +7,11 @@ import type { BuildOptions } from 'esbuild';
 
 export const BACKEND_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 
-/** Installed at deployment. Everything else is inlined, which shortens a cold start. */
-export const EXTERNAL_PACKAGES = ['express', 'firebase-admin', 'firebase-functions'];
+/**
+ * Installed at deployment. Everything else is inlined, which shortens a cold start. Every function
+ * would parse an inlined nodemailer, which only those that send e-mail import.
+ */
+export const EXTERNAL_PACKAGES = ['express', 'firebase-admin', 'firebase-functions', 'nodemailer'];
 
 /** Bundles an entry whose default export is the result of `createFunctions`. */
 export function getFunctionsBuildOptions(entryPath: string, outputDirectory: string): BuildOptions {
