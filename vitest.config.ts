@@ -13,7 +13,7 @@ export default defineConfig({
           name: 'unit',
           include: [
             '{core,backend,dev/backend,dev/runner}/**/*.test.{ts,tsx}',
-            'test/native/*.test.ts',
+            'test/{locales,native}/*.test.ts',
           ],
         },
       },

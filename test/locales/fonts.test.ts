@@ -5,8 +5,8 @@ import { type FontFamily, getFontSet } from '@farhop/mobile/src/theme/fontSets';
 import { create as parseFont } from 'fontkit';
 import { expect, it } from 'vitest';
 
-import { listCharacters } from '../../scripts/listCharacters';
-import { type Language, LANGUAGES } from '../../src/i18n';
+import { listCharacters } from '../../core/scripts/listCharacters';
+import { type Language, LANGUAGES } from '../../core/src/i18n';
 
 const { resolve } = createRequire(import.meta.url);
 const ICON_FONT_PATH = resolve(
@@ -21,7 +21,7 @@ const COMMON_CHARACTERS = [
 function resolveFontPath(family: FontFamily) {
   const [name = '', style] = family.split('_');
   return name.startsWith('Noto')
-    ? resolve(`../../fonts/${name}-${style}.ttf`)
+    ? resolve(`@farhop/core/fonts/${name}-${style}.ttf`)
     : resolve(`@expo-google-fonts/${name.toLowerCase()}/${style}/${family}.ttf`);
 }
 
