@@ -9,7 +9,7 @@ import { renderEmail } from './renderEmail';
 
 const orderLink = 'https://shop.farhop.example/esim#token';
 const orderContent = buildEsimContent(localizer, 'order', createTestEsim(), createTestOrder());
-const orderEmail = await renderEmail({ ...orderContent, orderLink, seller });
+const orderEmail = renderEmail({ ...orderContent, orderLink, seller });
 
 describe('the order e-mail', () => {
   it.each(['text', 'html'] as const)(
@@ -45,8 +45,8 @@ describe('the order e-mail', () => {
     expect(orderEmail.html.match(/src="[^"]*"|url\(|<link/g)).toEqual(['src="cid:qr-code"']);
   });
 
-  it('escapes markup in the seller details', async () => {
-    const { html } = await renderEmail({
+  it('escapes markup in the seller details', () => {
+    const { html } = renderEmail({
       ...orderContent,
       orderLink,
       seller: { ...seller, name: MARKUP, termsUrl: `https://farhop.example/">${MARKUP}` },
@@ -62,30 +62,27 @@ it.each([
   ['newLink', 'Your new eSIM link: Portugal – Italy', 0],
   ['profileReplaced', 'Your new QR code: Portugal – Italy', 1],
   ['data10', '0.85 GB left: Portugal – Italy', 0],
-] as const)(
-  'gives a %s e-mail the subject "%s" and %i QR codes',
-  async (kind, subject, imageCount) => {
-    const content = buildEsimContent(
-      localizer,
-      kind,
-      createTestEsim({ usedMb: 9150 }),
-      createTestOrder(),
-    );
-    const email = await renderEmail({ ...content, orderLink, seller });
-    expect([email.subject, email.inlineImages.length]).toEqual([subject, imageCount]);
-  },
-);
+] as const)('gives a %s e-mail the subject "%s" and %i QR codes', (kind, subject, imageCount) => {
+  const content = buildEsimContent(
+    localizer,
+    kind,
+    createTestEsim({ usedMb: 9150 }),
+    createTestOrder(),
+  );
+  const email = renderEmail({ ...content, orderLink, seller });
+  expect([email.subject, email.inlineImages.length]).toEqual([subject, imageCount]);
+});
 
 it.each([
   ['fulfillmentTimeout', 'Sorry, we couldn’t deliver this purchase'],
   ['cancelledByBuyer', 'This purchase is cancelled and refunded in full.'],
-] as const)('explains a refund with reason %s', async (reason, expectedText) => {
+] as const)('explains a refund with reason %s', (reason, expectedText) => {
   const content = buildRefundContent(
     localizer,
     createTestOrder({ state: 'refunded', reason }),
     'FH-1',
   );
-  const { subject, text } = await renderEmail({ ...content, orderLink: null, seller });
+  const { subject, text } = renderEmail({ ...content, orderLink: null, seller });
   expect(subject).toBe('Your refund of €12.00');
   expect(text).toContain(expectedText);
 });

@@ -6,7 +6,7 @@ import EmailDocument from './EmailDocument';
 import { type EmailProps, QR_CODE_CONTENT_ID } from './emailProps';
 import { renderEmailText } from './renderEmailText';
 
-export async function renderEmail(email: EmailProps): Promise<Omit<EmailMessage, 'to'>> {
+export function renderEmail(email: EmailProps): Omit<EmailMessage, 'to'> {
   const { localizer, title, routeTitle, installation } = email;
   return {
     subject:
@@ -14,7 +14,7 @@ export async function renderEmail(email: EmailProps): Promise<Omit<EmailMessage,
     text: renderEmailText(email),
     html: renderDocument(<EmailDocument {...email} />),
     inlineImages: installation
-      ? [{ contentId: QR_CODE_CONTENT_ID, content: await renderQrCode(installation.qrPayload) }]
+      ? [{ contentId: QR_CODE_CONTENT_ID, content: renderQrCode(installation.qrPayload) }]
       : [],
   };
 }

@@ -33,10 +33,8 @@ export async function resolveLink(
   }
   if (esim.cancelledAt !== null) return { status: 'cancelled' };
 
-  const [localizer, qrCode] = await Promise.all([
-    loadLocalizer(esim.locale),
-    renderQrCode(esim.qrPayload),
-  ]);
+  const localizer = await loadLocalizer(esim.locale);
+  const qrCode = renderQrCode(esim.qrPayload);
   const html = renderToString(
     <EsimDetails
       localizer={localizer}

@@ -21,9 +21,9 @@ async function attemptDelivery(
   const content = await loadEmailContent(dependencies, email.request);
   if (!content) return { state: 'skipped', nextAttemptAt: null };
 
-  // Imported on first use, so that the other functions start without Preact and qrcode.
+  // Imported on first use, so that the other functions start without Preact and lean-qr.
   const { renderEmail } = await import('../../emails/renderEmail');
-  const message = await renderEmail({
+  const message = renderEmail({
     ...content,
     orderLink: email.orderLink,
     seller: dependencies.settings.seller,
