@@ -83,6 +83,7 @@ describe('defineCallable', () => {
     await expect(callFunction(callable, {}, ANA)).rejects.toMatchObject({
       code: 'internal',
       message: 'Internal error',
+      details: { code: 'internal' },
     });
     expectRedactedErrorLog();
   });

@@ -65,7 +65,8 @@ export function defineCallable<Input, Output>(
       if (error instanceof CodedError) throw toHttpsError(error);
       // The SDK would log any other error unredacted.
       dependencies.logger.error('Callable function failed', describeError(error));
-      throw new HttpsError('internal', 'Internal error');
+      // The details distinguish this from a failed fetch, which the client SDK also calls `internal`.
+      throw new HttpsError('internal', 'Internal error', { code: 'internal' });
     }
   });
 }

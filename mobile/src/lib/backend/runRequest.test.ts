@@ -22,6 +22,12 @@ it.each(['unavailable', 'functions/internal', 'auth/network-request-failed'])(
   },
 );
 
+it('does not convert a fault of the server to a ConnectionError', async () => {
+  const request = runFailingRequest({ code: 'functions/internal', details: { code: 'internal' } });
+
+  await expect(request).rejects.not.toBeInstanceOf(ConnectionError);
+});
+
 it('converts the refusal of a function to its error code', async () => {
   const request = runFailingRequest({
     code: 'functions/unavailable',

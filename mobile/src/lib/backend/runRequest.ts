@@ -7,6 +7,7 @@ const RefusalSchema = v.object({
   message: v.string(),
   details: v.object({ code: v.picklist(ERROR_CODES) }),
 });
+const ServerFaultSchema = v.object({ details: v.object({ code: v.literal('internal') }) });
 const FirebaseErrorSchema = v.object({ code: v.string() });
 
 const CONNECTION_ERROR_CODES = new Set([
@@ -22,7 +23,7 @@ const CONNECTION_ERROR_CODES = new Set([
 /** Translates the Firebase SDK's errors into the app's own error types. */
 export function convertFirebaseError(error: unknown): unknown {
   if (v.is(RefusalSchema, error)) return new CodedError(error.details.code, error.message);
-  if (!v.is(FirebaseErrorSchema, error)) return error;
+  if (v.is(ServerFaultSchema, error) || !v.is(FirebaseErrorSchema, error)) return error;
   if (error.code === 'permission-denied') {
     return new CodedError('permissionDenied', 'The Firestore rules denied the request');
   }
