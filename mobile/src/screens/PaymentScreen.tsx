@@ -13,7 +13,12 @@ import { useIsOnline } from '../hooks/useIsOnline';
 import { usePaymentProgress } from '../hooks/usePaymentProgress';
 import { useAddedTopUp } from '../lib/payments/addedTopUp';
 import { discardPurchase, finishDeliveredPurchase } from '../lib/payments/finishPurchase';
-import { findPaymentNotice, isRefund, type PaymentNotice } from '../lib/payments/paymentStatus';
+import {
+  findPaymentNotice,
+  isPaid,
+  isRefund,
+  type PaymentNotice,
+} from '../lib/payments/paymentStatus';
 import { createHomeState } from '../navigation/homeState';
 import type { ScreenProps } from '../navigation/routes';
 
@@ -30,8 +35,7 @@ export default function PaymentScreen({ navigation, route }: ScreenProps<'Paymen
   );
   const { reportError } = services.crashReporter;
   const state = purchase?.payment.state;
-  const isPaid = state === 'paid' || state === 'fulfilled';
-  const orderStep = isPaid ? 4 : 3;
+  const orderStep = isPaid(state) ? 4 : 3;
 
   const serverNotice = purchase === null ? 'cancelled' : purchase && findPaymentNotice(purchase);
   const notice = serverNotice && browserState === 'failed' ? 'browserFailed' : serverNotice;
@@ -64,7 +68,7 @@ export default function PaymentScreen({ navigation, route }: ScreenProps<'Paymen
 
   return (
     <Screen
-      title={isPaid ? t('payment.receivedTitle') : t('payment.title')}
+      title={isPaid(state) ? t('payment.receivedTitle') : t('payment.title')}
       startButton={<CloseButton onPress={handleClose} />}
       step={kind === 'order' ? orderStep : undefined}
       footer={

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useLocalizer } from '../../hooks/useLocalizer';
+import { isPaid } from '../../lib/payments/paymentStatus';
 import { spacing, useColors } from '../../theme';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
@@ -15,10 +16,9 @@ export default function PaymentSteps({ purchase: { kind, payment } }: Props): Re
   const { t, formatter } = useLocalizer();
   const colors = useColors();
   const amount = formatter.formatMoney(payment.quote.price.totalCents, payment.quote.currency);
-  const isPaid = payment.state === 'paid' || payment.state === 'fulfilled';
-  const currentIndex = isPaid ? 1 : 0;
+  const currentIndex = isPaid(payment.state) ? 1 : 0;
   const labels = [
-    isPaid ? t('payment.paidStep', { amount }) : t('payment.payingStep', { amount }),
+    isPaid(payment.state) ? t('payment.paidStep', { amount }) : t('payment.payingStep', { amount }),
     t(`payment.${kind}.preparingStep`),
     t(`payment.${kind}.readyStep`),
   ];

@@ -26,6 +26,10 @@ export function findPaymentNotice({ payment }: Purchase): PaymentNotice | null {
   return (payment.reason && NOTICES_BY_REASON[payment.reason]) ?? 'cancelled';
 }
 
+export function isPaid(state: PaymentState | undefined): boolean {
+  return state === 'paid' || state === 'fulfilled';
+}
+
 export function isRefund(state: PaymentState | undefined): boolean {
   return state === 'refunding' || state === 'refunded';
 }
