@@ -11,9 +11,22 @@ import Icon from './Icon';
 import Row from './Row';
 import Touchable from './Touchable';
 
-type Props = { title: string; isVisible: boolean; onClose: () => void; children: ReactNode };
+type Props = {
+  title: string;
+  isVisible: boolean;
+  /** The time to focus a field: `autoFocus` runs before Android shows the window, and opens no keyboard. */
+  onShow?: () => void;
+  onClose: () => void;
+  children: ReactNode;
+};
 
-export default function BottomSheet({ title, isVisible, onClose, children }: Props): ReactElement {
+export default function BottomSheet({
+  title,
+  isVisible,
+  onShow,
+  onClose,
+  children,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -22,6 +35,7 @@ export default function BottomSheet({ title, isVisible, onClose, children }: Pro
     <Modal
       aria-label={title}
       visible={isVisible}
+      onShow={onShow}
       onRequestClose={onClose}
       animationType="fade"
       transparent
@@ -78,7 +92,7 @@ const useStyles = createUseStyles((colors) => ({
     paddingTop: spacing.md,
     paddingBottom: spacing.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   closeButton: { alignItems: 'center' },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
 }));

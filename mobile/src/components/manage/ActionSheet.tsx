@@ -21,6 +21,7 @@ type Props = {
   retryingMessage?: string;
   /** Replaces the confirmation once the action has succeeded or is known to be refused. */
   outcome?: ReactNode;
+  onShow?: () => void;
   onClose: () => void;
   /** What confirming will do. */
   children: ReactNode;
@@ -34,6 +35,7 @@ export default function ActionSheet({
   isLocal = false,
   retryingMessage,
   outcome,
+  onShow,
   onClose,
   children,
 }: Props): ReactElement {
@@ -63,7 +65,7 @@ export default function ActionSheet({
   }
 
   return (
-    <BottomSheet title={title} isVisible onClose={handleClose}>
+    <BottomSheet title={title} isVisible onShow={onShow} onClose={handleClose}>
       {outcome || (
         <>
           <View style={styles.consequences}>{children}</View>

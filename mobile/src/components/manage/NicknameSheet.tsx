@@ -1,6 +1,7 @@
 import type { Esim } from '@farhop/core';
 import { useMutation } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 
 import { useEsimNickname } from '../../hooks/useEsimNickname';
 import { useLocalizer } from '../../hooks/useLocalizer';
@@ -15,6 +16,7 @@ type Props = { esim: Esim; onClose: () => void };
 export default function NicknameSheet({ esim, onClose }: Props): ReactElement {
   const { t, formatter } = useLocalizer();
   const [nickname, setNickname] = useState(useEsimNickname(esim.id) ?? '');
+  const inputRef = useRef<TextInput>(null);
   const action = useMutation({
     mutationFn: () => saveNickname(esim.id, nickname),
     onSuccess: onClose,
@@ -26,10 +28,12 @@ export default function NicknameSheet({ esim, onClose }: Props): ReactElement {
       confirmLabel={t('manage.nickname.save')}
       action={action}
       isLocal
+      onShow={() => inputRef.current?.focus()}
       // Closing saves too, so that a tap beside the sheet does not lose the typed text.
       onClose={action.isError ? onClose : () => action.mutate()}
     >
       <TextField
+        ref={inputRef}
         label={t('manage.nickname.title')}
         isLabelHidden
         icon="pricetag-outline"
@@ -38,7 +42,6 @@ export default function NicknameSheet({ esim, onClose }: Props): ReactElement {
         onChangeText={setNickname}
         onSubmitEditing={() => action.mutate()}
         maxLength={MAX_NICKNAME_LENGTH}
-        autoFocus
         enterKeyHint="done"
       />
     </ActionSheet>
