@@ -114,13 +114,15 @@ export default function AmountCard({
           onChange={handleSelect}
         />
       )}
-      <PresetRow
-        label={title}
-        presets={presets.filter((preset) => preset <= max)}
-        value={value}
-        formatValue={formatValue}
-        onSelect={handleSelect}
-      />
+      {min < max && (
+        <PresetRow
+          label={title}
+          presets={presets.filter((preset) => preset <= max)}
+          value={value}
+          formatValue={formatValue}
+          onSelect={handleSelect}
+        />
+      )}
     </Card>
   );
 }
