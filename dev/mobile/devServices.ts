@@ -14,8 +14,8 @@ export function createDevServices(): Services {
       webOrigin: devConfig.webOrigin,
       appVersion: APP_VERSION,
       seller: {
-        name: 'Farhop (development)',
-        address: '1 Example Street, Dublin, Ireland',
+        name: 'Farhop Sample Ltd',
+        address: '1 Sample Street, Dublin, Ireland',
         supportEmail: 'support@farhop.example',
         termsUrl: `${devConfig.webOrigin}/terms`,
         privacyUrl: `${devConfig.webOrigin}/privacy`,
