@@ -16,12 +16,8 @@ export function requireLocalizer(localizer = useLocalizerStore.getState().locali
   return localizer;
 }
 
-export function getPhoneLocale(): Locale {
-  return resolveLocale(getLocales());
-}
-
 export async function loadPreferredLocalizer(): Promise<void> {
-  const locale = preferences.useStore.getState().locale ?? getPhoneLocale();
+  const locale = preferences.useStore.getState().locale ?? resolveLocale(getLocales());
   useLocalizerStore.setState({ localizer: await loadLocalizer(locale) });
 }
 

@@ -1,5 +1,5 @@
 import { ensureAppState } from '../lib/loadAppState';
-import { getPhoneLocale, requireLocalizer } from '../lib/localization';
+import { requireLocalizer } from '../lib/localization';
 import { getPendingPurchases } from '../lib/payments/pendingPurchases';
 import { connectQueryClient } from '../lib/queryClient';
 import type { Services } from '../lib/services';
@@ -14,11 +14,7 @@ import { resolveLink } from './resolveLink';
 export async function startApp(services: Services): Promise<StackState> {
   const { reportError } = services.crashReporter;
   connectQueryClient(services.config.webOrigin);
-  // The stored language usually has the fonts of the phone's, so they load while storage is read.
-  await Promise.all([
-    ensureAppState(services),
-    loadFonts(getPhoneLocale().language).catch(reportError),
-  ]);
+  await ensureAppState(services);
   await loadFonts(requireLocalizer().locale.language).catch(reportError);
 
   // Read last, so that it includes a link that arrived while the app was loading.
