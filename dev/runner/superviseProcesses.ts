@@ -6,9 +6,11 @@ export type Supervisor = {
   add: <Resource extends Closable>(resource: Resource) => Resource;
   /** Registers a process whose exit ends the run, and waits until it is ready. */
   addServerProcess: (child: ChildProcess) => Promise<void>;
+  /** Ends the run successfully. */
+  stop: () => void;
 };
 
-/** Runs until a signal or a failure, then closes each resource in reverse order and exits. */
+/** Runs until `stop`, a signal or a failure, then closes each resource in reverse order and exits. */
 export async function superviseProcesses(
   start: (supervisor: Supervisor) => Promise<void>,
 ): Promise<never> {
@@ -29,6 +31,7 @@ export async function superviseProcesses(
         child.exited.then(stop, stop);
         return child.ready;
       },
+      stop: () => stop(null),
     }).catch(stop);
   });
 
