@@ -1,12 +1,9 @@
-import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 
 import AppContent from './AppContent';
 import ErrorBoundary from './components/crash/ErrorBoundary';
 import type { Services } from './lib/services';
-
-void SplashScreen.preventAutoHideAsync();
 
 type Props = { services: Services };
 
