@@ -1,5 +1,6 @@
 import { fulfillPayment } from '@farhop/backend/src/services/payments/fulfillPayment';
 import { handlePayPalWebhook } from '@farhop/backend/src/services/payments/handlePayPalWebhook';
+import { requirePurchaseVersion } from '@farhop/backend/src/services/purchases/findPurchase';
 
 import { payByCard } from '../../dev/backend/payByCard';
 import type { TestBackend } from './createTestBackend';
@@ -12,8 +13,8 @@ export async function payTestPurchase({ dependencies, payPal }: TestBackend, che
     await handlePayPalWebhook(dependencies, webhook);
   }
 
-  const paidPurchase = await dependencies.db.purchases[purchase.kind].doc(purchase.id).get();
-  await fulfillPayment(dependencies, paidPurchase.data() ?? purchase);
+  const version = await requirePurchaseVersion(dependencies, purchase);
+  await fulfillPayment(dependencies, version.purchase, version);
 }
 
 /** A delivered eSIM, bought through the real services. Its token is not yet redeemed. */

@@ -7,7 +7,10 @@ import { formatCustomId } from '@farhop/backend/src/services/payments/customId';
 import { fulfillPayment } from '@farhop/backend/src/services/payments/fulfillPayment';
 import { handlePayPalWebhook } from '@farhop/backend/src/services/payments/handlePayPalWebhook';
 import { runPaymentJob } from '@farhop/backend/src/services/payments/runPaymentJob';
-import { requirePurchase } from '@farhop/backend/src/services/purchases/findPurchase';
+import {
+  requirePurchase,
+  requirePurchaseVersion,
+} from '@farhop/backend/src/services/purchases/findPurchase';
 import { MINUTE_MS, type PurchaseKey, type Quote } from '@farhop/core';
 
 import { getCheckoutKey } from '../../dev/backend/payByCard';
@@ -111,7 +114,8 @@ export function createPurchaseSteps(backend: TestBackend) {
   }
 
   async function runTrigger(key: PurchaseKey) {
-    await fulfillPayment(dependencies, await requirePurchase(dependencies, key));
+    const version = await requirePurchaseVersion(dependencies, key);
+    await fulfillPayment(dependencies, version.purchase, version);
   }
 
   /** Pays, delivers the webhooks and makes the first provisioning attempt. */

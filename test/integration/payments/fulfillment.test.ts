@@ -24,6 +24,13 @@ function replaceCreate(create: typeof dependencies.esimProvider.create) {
   return { ...dependencies, esimProvider: { ...dependencies.esimProvider, create } };
 }
 
+/** The job refunds the order while the carrier is answering. */
+const slowDependencies = replaceCreate(async (esimId, plan) => {
+  const result = await dependencies.esimProvider.create(esimId, plan);
+  await steps.runJobAfter(10 * MINUTE_MS);
+  return result;
+});
+
 async function fulfillWithRetryAfter(order: Checkout, retryAfter: string) {
   const baseUrl = await startTestServer(() => ({
     status: 429,
@@ -66,6 +73,15 @@ describe('the trigger', () => {
     await handlePurchaseChange(dependencies, change);
 
     expect((await steps.readPayment(order)).state).toBe('fulfilled');
+  });
+
+  it('delivers nothing when the order was refunded after its event', async () => {
+    const { order, change } = await payAndRecordChange();
+
+    await handlePurchaseChange(slowDependencies, change);
+
+    expect(await steps.readEsim(order)).toBeUndefined();
+    expect(getOutcome(order)).toEqual(REFUNDED);
   });
 
   it('leaves a delivered eSIM unchanged when its event is repeated', async () => {
@@ -164,11 +180,6 @@ describe('a failing carrier', () => {
 describe('provisioning that races the refund deadline', () => {
   it('delivers nothing when the refund commits while the carrier is answering', async () => {
     const order = await openPaidOrder();
-    const slowDependencies = replaceCreate(async (esimId, plan) => {
-      const result = await dependencies.esimProvider.create(esimId, plan);
-      await steps.runJobAfter(10 * MINUTE_MS);
-      return result;
-    });
 
     await fulfillPayment(slowDependencies, await requirePurchase(dependencies, order));
 

@@ -11,7 +11,7 @@ import type { StoredOrder, StoredPurchase, StoredTopUp } from '../../db/purchase
 import type { Dependencies } from '../../dependencies';
 import { readEsim } from '../esims/readEsim';
 import { writeEsim } from '../esims/writeEsim';
-import { requirePurchaseVersion } from '../purchases/findPurchase';
+import type { PurchaseVersion } from '../purchases/findPurchase';
 import { recordFailure } from './recordFailure';
 import { settleRefund } from './settleRefund';
 import { prepareRefund, refundInStates } from './startRefund';
@@ -23,10 +23,12 @@ type FulfillmentResult = 'finished' | 'pending' | 'failed';
 /**
  * One attempt to deliver a `paid` purchase, or its refund once the timeout has passed.
  * `purchase` can be stale: the carrier's calls are idempotent, and the commit checks the state.
+ * `knownVersion` is passed on to `updatePayment`.
  */
 export async function fulfillPayment(
   dependencies: Dependencies,
   purchase: StoredPurchase,
+  knownVersion?: PurchaseVersion,
 ): Promise<FulfillmentResult> {
   const { state, paidAt } = purchase.payment;
   if (state !== 'paid' || paidAt === null) return 'finished';
@@ -36,8 +38,8 @@ export async function fulfillPayment(
 
   try {
     return purchase.kind === 'order'
-      ? await fulfillOrder(dependencies, purchase)
-      : await fulfillTopUp(dependencies, purchase, paidAt);
+      ? await fulfillOrder(dependencies, purchase, knownVersion)
+      : await fulfillTopUp(dependencies, purchase, paidAt, knownVersion);
   } catch (error) {
     await recordFailure(dependencies, purchase, error);
     return 'failed';
@@ -55,14 +57,12 @@ async function refundUndelivered(
 async function fulfillOrder(
   dependencies: Dependencies,
   order: StoredOrder,
+  knownVersion?: PurchaseVersion,
 ): Promise<FulfillmentResult> {
   const { esimProvider, settings, getNow } = dependencies;
   const { stops, dataGb, days } = order.payment.quote;
   const plan = { stops, totalMb: dataGb * MB_PER_GB, days };
-  const [result, version] = await Promise.all([
-    esimProvider.create(order.esimId, plan),
-    requirePurchaseVersion(dependencies, order),
-  ]);
+  const result = await esimProvider.create(order.esimId, plan);
   if (result.status === 'pending') return 'pending';
 
   const { cancellationPeriodDays } = settings;
@@ -73,7 +73,7 @@ async function fulfillOrder(
     writeEsim(dependencies, transaction, esim);
     return { state: 'fulfilled' };
   };
-  await updatePayment(dependencies, order, storeEsim, version);
+  await updatePayment(dependencies, order, storeEsim, knownVersion);
   return 'finished';
 }
 
@@ -91,6 +91,7 @@ async function fulfillTopUp(
   dependencies: Dependencies,
   topUp: StoredTopUp,
   paidAt: number,
+  knownVersion?: PurchaseVersion,
 ): Promise<FulfillmentResult> {
   const { id, esimId } = topUp;
   const target = calculateUpdatedEsim(await readEsim(dependencies, esimId), topUp, paidAt);
@@ -98,10 +99,7 @@ async function fulfillTopUp(
 
   const { stops, totalMb, days, expiresAt } = target;
   const totals = { stops, totalMb, days, expiresAt };
-  const [{ status }, version] = await Promise.all([
-    dependencies.esimProvider.topUp(esimId, id, totals),
-    requirePurchaseVersion(dependencies, topUp),
-  ]);
+  const { status } = await dependencies.esimProvider.topUp(esimId, id, totals);
   if (status === 'pending') return 'pending';
 
   const storeTotals: DecideChanges = async (purchase, transaction) => {
@@ -114,7 +112,7 @@ async function fulfillTopUp(
     writeEsim(dependencies, transaction, updatedEsim);
     return { state: 'fulfilled' };
   };
-  const updatedTopUp = await updatePayment(dependencies, topUp, storeTotals, version);
+  const updatedTopUp = await updatePayment(dependencies, topUp, storeTotals, knownVersion);
   await settleRefund(dependencies, updatedTopUp);
   return 'finished';
 }

@@ -19,9 +19,10 @@ export async function handlePurchaseChange(
 ): Promise<void> {
   if (after.get('payment.state') !== 'paid' || before.get('payment.state') === 'paid') return;
 
-  // The event carries the document, which saves a read before the carrier's call.
+  // The event carries the document and its version, which saves reading them.
   const purchase = v.parse(StoredPurchaseSchema, after.data());
-  let result = await fulfillPayment(dependencies, purchase);
+  const version = after.updateTime && { purchase, updateTime: after.updateTime };
+  let result = await fulfillPayment(dependencies, purchase, version);
   for (let pollCount = 0; result === 'pending' && pollCount < MAX_POLL_COUNT; pollCount++) {
     await setTimeout(POLL_INTERVAL_MS);
     result = await fulfillPayment(dependencies, purchase);
