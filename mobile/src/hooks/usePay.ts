@@ -7,6 +7,7 @@ import type { PaymentNotice } from '../lib/payments/paymentStatus';
 import { getPendingPurchases, type PendingPurchase } from '../lib/payments/pendingPurchases';
 import type { QuoteRequest } from '../lib/payments/quoteQuery';
 import { type PurchaseInput, startPurchase } from '../lib/payments/startPurchase';
+import type { ScreenProps } from '../navigation/routes';
 
 export type PayState = {
   startPayment: (input: PurchaseInput) => void;
@@ -24,7 +25,7 @@ function findUnresolvedPurchase(request: QuoteRequest): PendingPurchase | undefi
 /** The Pay button of an order or a top-up. `returnedNotice` comes from the Payment screen. */
 export function usePay(returnedNotice: PaymentNotice | undefined): PayState {
   const services = useServices();
-  const navigation = useNavigation();
+  const navigation = useNavigation<ScreenProps<'Checkout' | 'TopUp'>['navigation']>();
   // A ref, because a second tap can arrive before the button has rendered as busy.
   const isStartingRef = useRef(false);
 
@@ -40,6 +41,8 @@ export function usePay(returnedNotice: PaymentNotice | undefined): PayState {
     if (purchase) return navigation.navigate('Payment', { purchase });
 
     isStartingRef.current = true;
+    // Back navigation returns here during the new payment, when "not charged" can be false.
+    navigation.setParams({ paymentNotice: undefined });
     mutate(input, { onSuccess: (started) => started && navigation.navigate('Payment', started) });
   }
 

@@ -1,10 +1,11 @@
 import { CodedError } from '@farhop/core';
 import { onlineManager } from '@tanstack/react-query';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { createFakeServices, TEST_ACCESS_TOKEN } from '../../test/fakeServices';
 import { renderStack } from '../../test/renderApp';
+import { actAsync } from '../../test/testEvents';
 import { createTestOrder, createTestQuote, TEST_PLAN } from '../../test/testPurchases';
 import { ConnectionError } from '../lib/backend/connectionError';
 import { cart } from '../lib/cart';
@@ -157,6 +158,31 @@ it('shows an unresolved order instead of starting another', async () => {
 
   expect(await screen.findByText('Payment pending')).toBeOnTheScreen();
   expect(createOrder).not.toHaveBeenCalled();
+});
+
+describe('after the back button leaves a paid order that followed a decline', () => {
+  beforeEach(async () => {
+    const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+    const { services } = createCheckoutServices();
+    services.backend.purchases.set(orderId, createTestOrder({ state: 'paid' }));
+    await renderStack(services, { name: 'Checkout', params: { paymentNotice: 'declined' } });
+    await pressPay();
+    await screen.findByText('Preparing your eSIM');
+
+    await actAsync(() => addBackListener.mock.lastCall?.[1]());
+    addBackListener.mockRestore();
+    await screen.findByRole('heading', { name: 'Checkout' });
+  });
+
+  it('no longer says that the traveller was not charged', () => {
+    expect(screen.queryByText(/You weren’t charged/)).toBeNull();
+  });
+
+  it('leads back to the order', async () => {
+    fireEvent.press(screen.getByRole('button', { name: /Your order is in progress/ }));
+
+    expect(await screen.findByText('Preparing your eSIM')).toBeOnTheScreen();
+  });
 });
 
 it('disables paying while offline', async () => {

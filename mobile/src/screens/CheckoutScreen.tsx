@@ -12,6 +12,7 @@ import Screen from '../components/common/Screen';
 import LocaleRow from '../components/locale/LocaleRow';
 import PayButton from '../components/purchase/PayButton';
 import PaymentFailureNotice from '../components/purchase/PaymentFailureNotice';
+import PendingPurchaseNotice from '../components/purchase/PendingPurchaseNotice';
 import SellerDetails from '../components/purchase/SellerDetails';
 import RouteChangeNotice from '../components/route/RouteChangeNotice';
 import { useServices } from '../context/ServicesContext';
@@ -63,6 +64,7 @@ export default function CheckoutScreen({
         )
       }
     >
+      <PendingPurchaseNotice />
       <PaymentFailureNotice {...failure} />
       <RouteChangeNotice changes={routeChanges} onDismiss={() => updateCart({ stops })} />
       {hasRoute && <QuoteSummary {...quoteState} />}
