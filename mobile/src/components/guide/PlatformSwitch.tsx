@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { createUseStyles, radii, spacing } from '../../theme';
+import { createUseStyles, radii, spacing, useHasLargeText } from '../../theme';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
@@ -19,6 +19,7 @@ type Props = { value: GuidePlatform; onChange: (platform: GuidePlatform) => void
 export default function PlatformSwitch({ value, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
 
   return (
     <View role="radiogroup" aria-label={t('guide.platform')} style={styles.track}>
@@ -33,7 +34,9 @@ export default function PlatformSwitch({ value, onChange }: Props): ReactElement
             onPress={() => onChange(platform)}
             style={[styles.option, isSelected && styles.selectedOption]}
           >
-            <Icon name={icon} size={18} color={isSelected ? 'background' : 'text'} />
+            {!hasLargeText && (
+              <Icon name={icon} size={18} color={isSelected ? 'background' : 'text'} />
+            )}
             <AppText variant="label" color={isSelected ? 'background' : 'text'}>
               {t(`guide.${platform}`)}
             </AppText>
