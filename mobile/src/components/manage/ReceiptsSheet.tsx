@@ -1,11 +1,11 @@
 import type { Esim } from '@farhop/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useReceipts } from '../../hooks/useReceipts';
 import { describeFailure } from '../../lib/failures';
-import { radii } from '../../theme';
+import { radii, spacing, typography } from '../../theme';
 import AppText from '../common/AppText';
 import BottomSheet from '../common/BottomSheet';
 import Notice from '../common/Notice';
@@ -14,7 +14,7 @@ import SellerDetails from '../purchase/SellerDetails';
 import NeedsConnectionNotice from './NeedsConnectionNotice';
 import ReceiptCard from './ReceiptCard';
 
-const RECEIPT_HEIGHT = 220;
+const SUMMARY_HEIGHT = 212;
 
 type Props = { esim: Esim; onClose: () => void };
 
@@ -36,8 +36,9 @@ export default function ReceiptsSheet({ esim, onClose }: Props): ReactElement {
       );
     }
     return (
-      <View accessible role="progressbar" aria-label={t('common.loading')}>
-        <Skeleton height={RECEIPT_HEIGHT} borderRadius={radii.card} />
+      <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>
+        <Skeleton height={typography.label.lineHeight} width="45%" />
+        <Skeleton height={SUMMARY_HEIGHT} borderRadius={radii.card} />
       </View>
     );
   }
@@ -52,3 +53,5 @@ export default function ReceiptsSheet({ esim, onClose }: Props): ReactElement {
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({ skeleton: { gap: spacing.sm, paddingBottom: spacing.xs } });
