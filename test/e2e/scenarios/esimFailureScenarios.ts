@@ -1,3 +1,4 @@
+import { holdRequest } from '../support/holdRequest';
 import { choosePreset, tapButtons } from '../support/manageSteps';
 import { createGrantRecord, launchApp, openLink, setOnline } from './previewState';
 import type { Scenario } from './scenario';
@@ -26,7 +27,11 @@ const lostAccess: Scenario = async (context) => {
   const { page, visit } = context;
   const bought = await seedEsim(context);
   await page.route('**/redeemToken', (route) => route.abort());
+  const waitForRedeemRoute = await holdRequest(page, '**/redeemToken');
   await launchApp(page, { ...createGrantRecord(bought), [`esim.${bought.esim.id}`]: 'corrupt' });
+  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+  await visit('my-esim-loading', 'farhop');
+  await (await waitForRedeemRoute()).fallback();
   await setOnline(page, false);
   await visit('my-esim-unreadable', 'This eSIM needs a connection');
   await setOnline(page, true);

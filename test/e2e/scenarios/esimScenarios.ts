@@ -2,16 +2,19 @@ import { calculateSha256 } from '../../../backend/src/services/access/calculateS
 import { DAY_MS } from '../../../core/src/units';
 import { tapButtons } from '../support/manageSteps';
 import { ESIM_FAILURE_SCENARIOS } from './esimFailureScenarios';
+import { GUIDE_SCENARIOS } from './guideScenarios';
 import { MANAGE_SCENARIOS } from './manageScenarios';
 import { createPendingRecords, launchApp, openLink, setOnline } from './previewState';
 import type { Scenario } from './scenario';
 import {
   createTripFields,
   seedEsim,
+  seedEvents,
   seedTopUp,
   stubTopUpQuotes,
   updateEsim,
 } from './seedDocuments';
+import { TOP_UP_SCENARIOS } from './topUpScenarios';
 
 const lifecycle: Scenario = async (context) => {
   const { page, firestore, visit } = context;
@@ -20,8 +23,6 @@ const lifecycle: Scenario = async (context) => {
   await visit('my-esim-ready', 'Ready to install');
   await tapButtons(page, 'Install your eSIM');
   await visit('delivery-other-phone', 'Scan this QR code');
-  await tapButtons(page, 'Back', /^When you land/);
-  await visit('guide-landing', 'Switch the eSIM on');
   await tapButtons(page, 'Back', 'Notifications');
   await visit('notifications-blocked', 'Open settings');
   await tapButtons(page, 'Back');
@@ -30,12 +31,14 @@ const lifecycle: Scenario = async (context) => {
   await visit('my-esim-low-data', 'Low data');
   await tapButtons(page, 'Usage by day');
   await visit('usage-by-day', 'Usage by day');
-  await tapButtons(page, 'Close', /^No connection/);
-  await visit('guide-no-connection', 'Check the APN');
-  await tapButtons(page, 'Back');
+  await tapButtons(page, 'Close');
 
   await updateEsim(firestore, esim.id, createTripFields(10_000));
   await visit('my-esim-used-up', 'Used up');
+  await seedEvents(firestore, esim.id, ['data20', 'data10', 'lastDay', 'depleted']);
+  await tapButtons(page, /^Notifications/);
+  await visit('notifications-all-kinds', 'Last day of your eSIM');
+  await tapButtons(page, 'Back');
   await updateEsim(firestore, esim.id, {
     ...createTripFields(7000),
     expiresAt: Date.now() - DAY_MS,
@@ -98,6 +101,8 @@ export const ESIM_SCENARIOS = {
   lifecycle,
   severalEsims,
   companion,
+  ...GUIDE_SCENARIOS,
+  ...TOP_UP_SCENARIOS,
   ...MANAGE_SCENARIOS,
   ...ESIM_FAILURE_SCENARIOS,
 };

@@ -1,3 +1,5 @@
+import { MAX_PROFILE_REPLACEMENT_COUNT } from '../../../core/src/limits';
+import { holdRequest } from '../support/holdRequest';
 import { tapButtons } from '../support/manageSteps';
 import { launchApp, setOnline } from './previewState';
 import type { Scenario } from './scenario';
@@ -29,14 +31,19 @@ const managing: Scenario = async (context) => {
   await visit('manage-replace-cart', 'Keep it');
   await tapButtons(page, 'Close', /^Cancel for/);
   await visit('manage-cancel', /^You get €/);
+  await stubRefusal(page, 'cancelOrder', 'carrierUnavailable');
+  await tapButtons(page, 'Cancel and refund');
+  await visit('manage-cancel-delayed', 'We keep trying');
   await updateEsim(firestore, esim.id, { isProfileInstalled: true, installedAt: Date.now() });
   await visit('manage-cancel-refused', 'can’t be cancelled');
   await updateEsim(firestore, esim.id, { cancelledAt: Date.now() });
   await visit('manage-cancelled', 'Your eSIM is cancelled');
+  await tapButtons(page, 'Done');
+  await visit('manage-after-cancellation', 'Travelling together');
 
   const topUpId = await seedTopUp(firestore, esim);
   await firestore.doc(`topUps/${topUpId}`).update({ 'payment.state': 'refunded' });
-  await tapButtons(page, 'Done', /^Receipts/);
+  await tapButtons(page, /^Receipts/);
   await visit('manage-receipts-refunded', /^Refunded/);
 };
 
@@ -57,8 +64,38 @@ const movingWithFailures: Scenario = async (context) => {
   await stubRefusal(page, 'replaceProfile', 'conflict');
   await tapButtons(page, 'Try again');
   await visit('manage-move-refused', 'Your current eSIM is unchanged');
-  await updateEsim(firestore, esim.id, { profileReplacementCount: 1 });
+  await updateEsim(firestore, esim.id, { profileReplacementCount: MAX_PROFILE_REPLACEMENT_COUNT });
   await visit('manage-moved', 'Your new QR code is ready');
+  await tapButtons(page, 'Close', /^Move/);
+  await visit('manage-move-limit', 'can’t be moved again');
+
+  await page.route('**/signOutOtherPhones', (route) => route.fulfill({ json: { result: {} } }));
+  await tapButtons(page, 'Close', /^Sign out/, 'Sign them out');
+  await visit('manage-signed-out', 'They’re signed out');
 };
 
-export const MANAGE_SCENARIOS = { managing, movingWithFailures };
+const receiptFailures: Scenario = async (context) => {
+  const { page, firestore, visit } = context;
+  const { esim, accessToken } = await seedEsim(context);
+  // A top-up that fails the app's validation fails the query at once, without a timeout.
+  const invalidTopUpRef = firestore.collection('topUps').doc();
+  await invalidTopUpRef.set({ esimId: esim.id });
+  await launchApp(page, {}, `/esim#${accessToken}`);
+  await tapButtons(page, /^Manage eSIM/);
+  await setOnline(page, false);
+  await tapButtons(page, /^Receipts/);
+  await visit('manage-receipts-offline', 'Connect to the internet');
+  await setOnline(page, true);
+  await visit('manage-receipts-failed', 'We couldn’t load your receipts');
+
+  await invalidTopUpRef.delete();
+  await firestore.doc(`orders/${esim.orderId}`).update({ 'payment.state': 'refunding' });
+  const waitForQueryRoute = await holdRequest(page, '**/Listen/channel?*');
+  await tapButtons(page, 'Try again');
+  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+  await visit('manage-receipts-loading', 'Receipts');
+  await (await waitForQueryRoute()).fallback();
+  await visit('manage-receipts-refunding', 'Refund on its way');
+};
+
+export const MANAGE_SCENARIOS = { managing, movingWithFailures, receiptFailures };

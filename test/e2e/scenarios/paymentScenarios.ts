@@ -44,6 +44,8 @@ const checkoutWarnings: Scenario = async ({ page, visit }) => {
   await launchApp(page, { cart: SAMPLE_CART, preferences }, '/?esimSupport=unsupported');
   await tapButtons(page, 'Choose data', 'Continue', /^Pay /);
   await visit('checkout-email-missing', 'Enter your e-mail address');
+  await page.getByRole('textbox', { name: /^E-mail/ }).fill('name@gmail');
+  await visit('checkout-email-invalid', 'Check this address');
   await page.getByRole('textbox', { name: /^E-mail/ }).fill('name@gmial.com');
   await visit('checkout-warnings', 'Did you mean name@gmail.com?');
   await tapButtons(page, /^This phone/);

@@ -82,11 +82,11 @@ export function createTripFields(usedMb: number) {
   };
 }
 
-/** Stores a `live` event and a `data20` event. */
-export async function seedEvents(firestore: Firestore, esimId: string) {
+/** Stores a `live` event, then one event for each of `kinds`, in that order. */
+export async function seedEvents(firestore: Firestore, esimId: string, kinds = ['data20']) {
   const events = [
     { kind: 'live', createdAt: Date.now() - 5 * DAY_MS },
-    { kind: 'data20', createdAt: Date.now() },
+    ...kinds.map((kind, kindIndex) => ({ kind, createdAt: Date.now() + kindIndex })),
   ];
   for (const event of events) {
     const id = `${esimId}-${event.kind}`;
@@ -94,7 +94,8 @@ export async function seedEvents(firestore: Firestore, esimId: string) {
       .doc(`notificationEvents/${id}`)
       .set({ ...event, id, esimId, shouldAlert: false });
   }
-  await firestore.doc(`esims/${esimId}`).update({ 'thresholds.data20.hasFired': true });
+  const firedThresholds = kinds.map((kind) => [`thresholds.${kind}.hasFired`, true]);
+  await firestore.doc(`esims/${esimId}`).update(Object.fromEntries(firedThresholds));
 }
 
 /** Stores a fulfilled top-up of 5 GB and 3 days with the price of the order, and returns its id. */

@@ -1,4 +1,4 @@
-import { tapButtons } from '../support/manageSteps';
+import { choosePreset, tapButtons } from '../support/manageSteps';
 import { searchCountries } from '../support/shopSteps';
 import { createPendingRecords, launchApp, openLink, setOnline } from './previewState';
 import type { Scenario } from './scenario';
@@ -12,6 +12,10 @@ const search: Scenario = async ({ page, visit }) => {
   await visit('search-all', 'Afghanistan');
   await page.getByRole('searchbox').fill('san');
   await visit('search-matches', /^Includes/);
+  await page.getByRole('searchbox').fill('Portgual');
+  await visit('search-typo', /^Did you mean/);
+  await page.getByRole('searchbox').fill('North Korea');
+  await visit('search-not-covered', 'Not covered');
   await page.getByRole('searchbox').fill('xqzzy');
   await visit('search-no-match', 'No match');
   await page.getByRole('searchbox').fill(`farhop://esim#${UNKNOWN_ACCESS_TOKEN}`);
@@ -42,6 +46,12 @@ const pricing: Scenario = async ({ page, visit }) => {
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
   await tapButtons(page, 'Choose data', 'Help me choose');
   await visit('plan-estimate', 'Maps and rides');
+  await tapButtons(page, 'Close');
+  await choosePreset(page, 'Trip length', '60');
+  await tapButtons(page, 'Help me choose');
+  for (const name of [/^Watching video/, /^Hotspot/])
+    await page.getByRole('checkbox', { name }).check();
+  await visit('plan-estimate-over-limit', 'more than one eSIM holds');
   await tapButtons(page, 'Close');
   // The sheet keeps the focus until it has faded out.
   await page.getByText('Maps and rides').waitFor({ state: 'detached' });

@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../../core/src/units';
 import { expect, runControlAction } from '../support/fixtures';
 import { holdRequest } from '../support/holdRequest';
 import type { Scenario, ScenarioContext } from './scenario';
@@ -65,6 +66,15 @@ const linkPage: Scenario = async (context) => {
   await updateEsim(firestore, esim.id, createTripFields(3600));
   await page.reload();
   await visitPanel(context, 'link-page-active', 'found');
+  await updateEsim(firestore, esim.id, createTripFields(10_000));
+  await page.reload();
+  await visitPanel(context, 'link-page-used-up', 'found');
+  await updateEsim(firestore, esim.id, {
+    ...createTripFields(7000),
+    expiresAt: Date.now() - DAY_MS,
+  });
+  await page.reload();
+  await visitPanel(context, 'link-page-expired', 'found');
   await updateEsim(firestore, esim.id, { cancelledAt: Date.now() });
   await page.reload();
   await visitPanel(context, 'link-page-cancelled', 'cancelled');
