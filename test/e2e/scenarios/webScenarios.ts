@@ -1,4 +1,5 @@
 import { DAY_MS } from '../../../core/src/units';
+import { TEST_CARDS } from '../../../dev/backend/paypal/testCards';
 import { expect, runControlAction } from '../support/fixtures';
 import { holdRequest } from '../support/holdRequest';
 import type { Scenario, ScenarioContext } from './scenario';
@@ -39,6 +40,13 @@ const checkoutPage: Scenario = async (context) => {
   await page.locator('paypal-button').click();
   await page.locator('#payment-failure').waitFor();
   await visitPanel(context, 'checkout-page-not-approved', 'payable');
+  await holdRequest(page, '**/paypal-order');
+  await page.locator('#card-number input').fill(TEST_CARDS.success.number);
+  await page.locator('#card-expiry input').fill('12/40');
+  await page.locator('#card-cvv input').fill('123');
+  await page.locator('#card-submit').click();
+  await page.locator('.when-paying').waitFor();
+  await visitPanel(context, 'checkout-page-paying', 'payable');
 
   await page.goto(`${stack.webOrigin}/esim#${order.accessToken}`);
   await visitPanel(context, 'link-page-preparing', 'preparing');

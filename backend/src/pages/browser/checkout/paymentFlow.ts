@@ -19,6 +19,8 @@ export type PaymentFlow = {
 };
 
 const REQUEST_TIMEOUT_MS = 45_000;
+/** Every control except the Pay button, which shows the progress. */
+const CONTROL_SELECTOR = '.field, .method-buttons, .text-button';
 
 export function createPaymentFlow(config: CheckoutConfig): PaymentFlow {
   const paymentPanel = getElement('[data-panel="payable"]');
@@ -41,19 +43,25 @@ export function createPaymentFlow(config: CheckoutConfig): PaymentFlow {
     failureAlert.scrollIntoView({ block: 'nearest' });
   }
 
+  function setPaying(value: boolean): void {
+    isPaying = value;
+    paymentPanel.setAttribute('aria-busy', String(value));
+    for (const control of paymentPanel.querySelectorAll(CONTROL_SELECTOR)) {
+      control.toggleAttribute('inert', value);
+    }
+  }
+
   async function runExclusively(attempt: () => Promise<CheckoutStatus>): Promise<CheckoutStatus> {
     if (isPaying) return 'payable';
-    isPaying = true;
+    setPaying(true);
     failureAlert.hidden = true;
-    paymentPanel.setAttribute('aria-busy', 'true');
 
     const status = await attempt().catch((): CheckoutStatus => {
       showFailure();
       return 'payable';
     });
 
-    isPaying = false;
-    paymentPanel.removeAttribute('aria-busy');
+    setPaying(false);
     if (status !== 'payable') {
       hasResult = true;
       showPanel(status);

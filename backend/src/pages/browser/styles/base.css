@@ -146,6 +146,11 @@ a {
   gap: 12px;
 }
 
+.row:not(.code-row) {
+  flex-wrap: wrap;
+  row-gap: 4px;
+}
+
 .caption {
   color: var(--muted);
   font-size: 0.8125rem;

@@ -1,6 +1,4 @@
 .summary-heading {
-  flex-wrap: wrap;
-  row-gap: 4px;
   margin-block-end: 4px;
 }
 
@@ -32,16 +30,27 @@
   color: var(--accent);
 }
 
-.card-form,
+.card-form {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 12px;
+}
+
+.card-form > * {
+  flex: 1 1 100%;
+}
+
+/* The expiry date and the security code share a line if their labels fit. */
+.card-form > .field:not(.field-number) {
+  flex-basis: 7.5rem;
+}
+
 .skeleton-form {
   display: grid;
   grid-template-columns: repeat(2, minmax(0, 1fr));
   gap: 12px;
 }
 
-.field-number,
-.card-form > .button,
-.divider,
 .skeleton-form > :first-child,
 .skeleton-form > :last-child {
   grid-column: 1 / -1;
@@ -59,7 +68,8 @@
 .field-label {
   display: block;
   margin-block-end: 6px;
-  font: 600 0.9375rem/20px var(--heading-font);
+  font: 600 0.9375rem/1.35 var(--heading-font);
+  white-space: nowrap;
 }
 
 /* A frame whose color scheme differs from its parent's gets an opaque background. */
@@ -100,15 +110,15 @@
 }
 
 .when-paying,
-[aria-busy] .when-idle {
+[aria-busy='true'] .when-idle {
   display: none;
 }
 
-[aria-busy] .when-paying {
+[aria-busy='true'] .when-paying {
   display: flex;
 }
 
-[aria-busy] :is(.field, .method-buttons, .text-button) {
+[inert] {
   opacity: 0.5;
   pointer-events: none;
 }

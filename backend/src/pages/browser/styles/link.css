@@ -13,7 +13,7 @@
   padding: 4px 12px;
   border-radius: 16px;
   background: var(--fill);
-  font: 700 0.8125rem/20px var(--heading-font);
+  font: 700 0.8125rem/1.5 var(--heading-font);
 }
 
 .badge.is-active {
@@ -67,7 +67,7 @@
 
 .stops {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(9.5rem, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(9.5rem, 100%), 1fr));
   gap: 8px;
   padding: 0;
 }
