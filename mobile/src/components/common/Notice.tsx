@@ -47,7 +47,7 @@ export default function Notice({
             {message}
           </AppText>
         )}
-        {action && <TextButton {...action} style={styles.action} />}
+        {action && <TextButton {...action} isCentered={false} style={styles.action} />}
       </View>
     </View>
   );

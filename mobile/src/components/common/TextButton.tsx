@@ -11,6 +11,7 @@ type Props = {
   onPress: () => void;
   icon?: IconName;
   isDisabled?: boolean;
+  isCentered?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -19,13 +20,14 @@ export default function TextButton({
   onPress,
   icon,
   isDisabled = false,
+  isCentered = true,
   style,
 }: Props): ReactElement {
   const color = isDisabled ? 'mutedText' : 'accent';
   return (
     <Touchable label={label} onPress={onPress} disabled={isDisabled} style={[styles.button, style]}>
       {icon && <Icon name={icon} size={18} color={color} />}
-      <AppText variant="label" color={color} isCentered>
+      <AppText variant="label" color={color} isCentered={isCentered}>
         {label}
       </AppText>
     </Touchable>

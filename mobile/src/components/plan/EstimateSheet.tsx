@@ -75,6 +75,8 @@ export default function EstimateSheet({
       <AppText color="mutedText">{t('estimate.question')}</AppText>
       <View>{HABITS.map(renderHabit)}</View>
       <Divider />
+      {/* The sheet grows upwards, so a notice here does not move the stepper. */}
+      {exceedsLimit && <Notice tone="warning" title={t('estimate.overLimit')} />}
       <View style={styles.result}>
         <Row>
           <StepButton
@@ -109,7 +111,6 @@ export default function EstimateSheet({
           {t('estimate.basis', { megabytes: mbPerDay, baseMegabytes: BASE_MB_PER_DAY })}
         </AppText>
       </View>
-      {exceedsLimit && <Notice tone="warning" title={t('estimate.overLimit')} />}
       <Button
         label={t('estimate.apply', { amount })}
         onPress={() => {

@@ -25,6 +25,7 @@ const useStyles = createUseStyles((colors) => ({
   field: {
     minHeight: sizes.field,
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
     borderRadius: radii.field,
     backgroundColor: colors.fill,
   },
