@@ -6,22 +6,10 @@ import {
   type WidgetEntry,
   type WidgetEsim,
 } from '@farhop/core';
+import { createExampleEsim } from '@farhop/mobile/src/widgets/createExampleEsim';
 
 const NOW = Date.UTC(2027, 0, 10, 9, 38);
-
-const ACTIVE_ESIM: WidgetEsim = {
-  id: '11111111-1111-4111-8111-111111111111',
-  stops: ['PT', 'ES', 'FR', 'IT'].map((countryCode) => ({ countryCode })),
-  totalMb: 10_000,
-  usedMb: 3600,
-  days: 14,
-  installedAt: NOW - 6 * DAY_MS,
-  firstConnectedAt: NOW - 5 * DAY_MS,
-  expiresAt: NOW + 9 * DAY_MS,
-  cancelledAt: null,
-  measuredAt: NOW,
-  updatedAt: NOW,
-};
+const ACTIVE_ESIM = createExampleEsim(NOW);
 
 type SampleEntries = { active: WidgetEntry } & Record<string, WidgetEntry>;
 

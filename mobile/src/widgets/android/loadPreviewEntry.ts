@@ -1,29 +1,7 @@
-import {
-  buildWidgetTimeline,
-  DAY_MS,
-  type Localizer,
-  type WidgetEntry,
-  type WidgetEsim,
-} from '@farhop/core';
+import { buildWidgetTimeline, type Localizer, type WidgetEntry } from '@farhop/core';
 
+import { createExampleEsim } from '../createExampleEsim';
 import { loadCurrentEntry } from './loadWidget';
-
-/** The trip in the pictures of the launcher's widget picker. */
-function createExampleEsim(now: number): WidgetEsim {
-  return {
-    id: 'example',
-    stops: [{ countryCode: 'PT' }, { countryCode: 'IT' }],
-    totalMb: 10_000,
-    usedMb: 3600,
-    days: 14,
-    installedAt: now - 5 * DAY_MS,
-    firstConnectedAt: now - 5 * DAY_MS,
-    expiresAt: now + 9 * DAY_MS,
-    cancelledAt: null,
-    measuredAt: now,
-    updatedAt: now,
-  };
-}
 
 /** Without an eSIM both styles draw the same widget, so the previews show an example trip. */
 export async function loadPreviewEntry(localizer: Localizer): Promise<WidgetEntry> {
